@@ -1,0 +1,131 @@
+import type { DuplicateFlag, Entry, Expense, Transfer, TypedRecord } from "@couple-expenses/types";
+import { categoryIdFor } from "./categories";
+import { getOrAdd } from "./collections";
+import { EPOCH } from "./conflicts";
+import { around, dayNumber } from "./days";
+import { flagIdFor } from "./ids";
+import { entriesWithin, newestFirst, type Ledger, type MonthPage } from "./ledger";
+import { memoByRef } from "./memo";
+import { isExpense } from "./money";
+import { pageInstances } from "./recurring";
+import { cycleAround, dueDateOf } from "./schedule";
+import { allRows, findRow, type Table } from "./table";
+
+const WINDOW_DAYS = 3;
+/** Pairs grow with the square of a run of lookalikes. Each is still flagged, against this many of the nearest. */
+const MOST_FLAGS_EACH = 5;
+
+export interface FlaggedPair {
+    flag: DuplicateFlag;
+    expenses: [Expense, Expense];
+}
+
+const isSamePurchase = (ledger: Ledger, first: Expense, second: Expense): boolean =>
+    first.amountCents === second.amountCents &&
+    ((first.merchantId !== null && first.merchantId === second.merchantId) ||
+        categoryIdFor(ledger, first.categoryId) === categoryIdFor(ledger, second.categoryId));
+
+const isSamePayment = (first: Transfer, second: Transfer): boolean =>
+    first.amountCents === second.amountCents && first.fromId === second.fromId;
+
+/** Stored entries that this one resembles, to warn of before it is saved. */
+export const lookalikesOf = (ledger: Ledger, entry: Entry, copiedFromId?: string): Entry[] =>
+    entriesWithin(ledger, around(entry.date, WINDOW_DAYS)).filter((other) => {
+        if (other.id === entry.id || other.id === copiedFromId) {
+            return false;
+        }
+        return isExpense(entry)
+            ? isExpense(other) && isSamePurchase(ledger, entry, other)
+            : !isExpense(other) && isSamePayment(entry, other);
+    });
+
+/** Equal for two instances of one template that fell due in the same week, month or year. */
+const cycleKey = (ledger: Ledger, instance: Expense): string | null => {
+    const template = instance.recurringId === null ? undefined : findRow(ledger.recurring, instance.recurringId);
+    return template === undefined ? null : template.id + cycleAround(template.frequency, dueDateOf(instance)).from;
+};
+
+const daysApart = (first: Entry, second: Entry): number => Math.abs(dayNumber(first.date) - dayNumber(second.date));
+
+const byAmount = memoByRef(({ entries }: MonthPage): ReadonlyMap<number, readonly Expense[]> => {
+    const groups = new Map<number, Expense[]>();
+    for (const entry of entries) {
+        if (isExpense(entry)) {
+            getOrAdd(groups, entry.amountCents, () => []).push(entry);
+        }
+    }
+    return groups;
+});
+
+type Pair = [Expense, Expense];
+
+const pairsFrom = (ledger: Ledger, page: MonthPage, older: MonthPage | undefined): Pair[] => {
+    const pairs: Pair[] = [];
+    byAmount(page).forEach((own, amountCents) => {
+        const candidates = own.concat((older && byAmount(older).get(amountCents)) ?? []);
+        own.forEach((expense, index) => {
+            const enough = pairs.length + MOST_FLAGS_EACH;
+            for (let next = index + 1, other; pairs.length < enough && (other = candidates[next]); next++) {
+                if (daysApart(expense, other) > WINDOW_DAYS) {
+                    break;
+                }
+                if (isSamePurchase(ledger, expense, other)) {
+                    pairs.push([expense, other]);
+                }
+            }
+        });
+    });
+    return pairs;
+};
+
+const lookalikePairs = (ledger: Ledger): Pair[] =>
+    ledger.months.flatMap((page, index) => pairsFrom(ledger, page, ledger.months[index + 1]));
+
+const doubledInstances = (ledger: Ledger): Pair[] => {
+    const seen = new Map<string | null, Expense>();
+    return ledger.months.flatMap(pageInstances).flatMap((instance): Pair[] => {
+        const key = cycleKey(ledger, instance);
+        const other = seen.get(key);
+        seen.set(key, instance);
+        return key === null || other === undefined ? [] : [[other, instance]];
+    });
+};
+
+const flaggedKeys = memoByRef(
+    (table: Table<DuplicateFlag>): ReadonlySet<string> =>
+        new Set(allRows(table).map(({ expenseId1, expenseId2 }) => expenseId1 + expenseId2))
+);
+
+/** A flag for each suspect pair that has none. Dated at the epoch, it cannot undo the other phone's dismissal. */
+export const planFlags = (ledger: Ledger): TypedRecord[] => {
+    const known = flaggedKeys(ledger.duplicateFlags);
+    return [...lookalikePairs(ledger), ...doubledInstances(ledger)].flatMap(([first, second]): TypedRecord[] => {
+        const [expenseId1, expenseId2] = first.id < second.id ? [first.id, second.id] : [second.id, first.id];
+        if (known.has(expenseId1 + expenseId2)) {
+            return [];
+        }
+        const id = flagIdFor(expenseId1, expenseId2);
+        const record = { id, expenseId1, expenseId2, dismissed: false, updatedAt: EPOCH, deleted: false };
+        return [{ type: "duplicateFlags", record }];
+    });
+};
+
+const isStillSuspect = (ledger: Ledger, first: Expense, second: Expense): boolean =>
+    !first.deleted &&
+    !second.deleted &&
+    ((isSamePurchase(ledger, first, second) && daysApart(first, second) <= WINDOW_DAYS) ||
+        (cycleKey(ledger, first) !== null && cycleKey(ledger, first) === cycleKey(ledger, second)));
+
+/** Flags that are not dismissed and that still hold, newest first. */
+export const flaggedPairs = memoByRef((ledger: Ledger): readonly FlaggedPair[] =>
+    allRows(ledger.duplicateFlags)
+        .flatMap((flag): FlaggedPair[] => {
+            const first = findRow(ledger.expenses, flag.expenseId1);
+            const second = findRow(ledger.expenses, flag.expenseId2);
+            if (flag.dismissed || flag.deleted || !first || !second || !isStillSuspect(ledger, first, second)) {
+                return [];
+            }
+            return [{ flag, expenses: newestFirst(first, second) < 0 ? [first, second] : [second, first] }];
+        })
+        .sort((first, second) => newestFirst(first.expenses[0], second.expenses[0]))
+);

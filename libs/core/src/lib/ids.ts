@@ -1,0 +1,15 @@
+import type { Day } from "@couple-expenses/types";
+import { v5 } from "uuid";
+
+// Whatever both phones can create alone gets the same id on both. Changing any of this would split such records in two.
+const NAMESPACE = "6f1c2b0e-5a7d-4c39-9b84-2e7d0c4a1f53";
+
+export const merchantIdFor = (normalizedName: string): string => v5(`merchant/${normalizedName}`, NAMESPACE);
+
+export const defaultCategoryIdFor = (key: string): string => v5(`category/${key}`, NAMESPACE);
+
+export const instanceIdFor = (templateId: string, dueDate: Day): string =>
+    v5(`instance/${templateId}/${dueDate}`, NAMESPACE);
+
+export const flagIdFor = (smallerId: string, largerId: string): string =>
+    v5(`flag/${smallerId}/${largerId}`, NAMESPACE);

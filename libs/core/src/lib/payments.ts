@@ -1,0 +1,99 @@
+import type { Transfer } from "@couple-expenses/types";
+import { compareText } from "./collections";
+import { dayNumber } from "./days";
+import { memoByRef } from "./memo";
+import { effectOf } from "./money";
+import { allRows, type Table } from "./table";
+
+// Both partners may record one payment before their phones have synced. Each transfer therefore notes the nearby ones
+// that its phone had seen; two that saw nothing of each other are in question.
+
+const NEARBY_DAYS = 90;
+
+export interface Question {
+    transferIds: [string, string];
+    /** Of two equal payments only the first counts, until the couple answer. */
+    notCountedId: string | null;
+}
+
+export interface Doubts {
+    questions: readonly Question[];
+    notCounted: ReadonlySet<string>;
+}
+
+interface Placed {
+    transfer: Transfer;
+    dated: number;
+    created: number;
+}
+
+const place = memoByRef((transfer: Transfer): Placed => ({
+    transfer,
+    dated: dayNumber(transfer.date),
+    created: dayNumber(transfer.createdAt),
+}));
+
+const nearOn = (axis: "dated" | "created", first: Placed, second: Placed): boolean =>
+    Math.abs(first[axis] - second[axis]) <= NEARBY_DAYS;
+
+const hasSeen = (witness: Transfer, other: Transfer): boolean => witness.saw?.[other.id] === effectOf(other);
+
+const byCreation = (first: Transfer, second: Transfer): number =>
+    compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id);
+
+/** Each pair in order of creation. */
+const unseenPairs = (transfers: readonly Transfer[]): [Transfer, Transfer][] => {
+    const placed = transfers.filter(({ saw }) => saw !== undefined).map(place);
+    const pairs: [Transfer, Transfer][] = [];
+    for (const axis of ["dated", "created"] as const) {
+        placed.sort((first, second) => first[axis] - second[axis]);
+        placed.forEach((first, index) => {
+            for (let next = index + 1, second; (second = placed[next]) && nearOn(axis, first, second); next++) {
+                const [one, other] = [first.transfer, second.transfer];
+                const alreadyLookedAt = axis === "created" && nearOn("dated", first, second);
+                if (!alreadyLookedAt && !hasSeen(other, one) && !hasSeen(one, other)) {
+                    pairs.push(byCreation(one, other) < 0 ? [one, other] : [other, one]);
+                }
+            }
+        });
+    }
+    return pairs.sort((first, second) => byCreation(first[0], second[0]) || byCreation(first[1], second[1]));
+};
+
+export const doubtsIn = memoByRef((transfers: Table<Transfer>): Doubts => {
+    const paired = new Set<string>();
+    const notCounted = new Set<string>();
+    const questions = unseenPairs(allRows(transfers)).map(([earlier, later]): Question => {
+        const twins =
+            !earlier.deleted &&
+            effectOf(earlier) === effectOf(later) &&
+            !paired.has(earlier.id) &&
+            !paired.has(later.id);
+        if (twins) {
+            paired.add(earlier.id).add(later.id);
+            notCounted.add(later.id);
+        }
+        const transferIds: [string, string] = earlier.id < later.id ? [earlier.id, later.id] : [later.id, earlier.id];
+        return { transferIds, notCountedId: twins ? later.id : null };
+    });
+    questions.sort((first, second) => compareText(first.transferIds.join(), second.transferIds.join()));
+    return { questions, notCounted };
+});
+
+/** The transfer with a fresh `saw`: the effect of each nearby one, except those in `unresolved`. */
+export const witness = (transfer: Transfer, others: readonly Transfer[], unresolved: ReadonlySet<string>): Transfer => {
+    const own = place(transfer);
+    const nearby = others.filter(
+        (other) =>
+            other.id !== transfer.id &&
+            !unresolved.has(other.id) &&
+            (nearOn("dated", own, place(other)) || nearOn("created", own, place(other)))
+    );
+    return { ...transfer, saw: Object.fromEntries(nearby.map((other) => [other.id, effectOf(other)])) };
+};
+
+/** Every ordinary write of a transfer goes through here. It leaves the transfer's open questions open. */
+export const witnessedIn = (transfers: Table<Transfer>, transfer: Transfer): Transfer => {
+    const own = doubtsIn(transfers).questions.filter(({ transferIds }) => transferIds.includes(transfer.id));
+    return witness(transfer, allRows(transfers), new Set(own.flatMap(({ transferIds }) => transferIds)));
+};

@@ -1,0 +1,4 @@
+export * from "./lib/memoryDevice";
+export * from "./lib/random";
+export * from "./lib/records";
+export * from "./lib/seededLedger";

@@ -1,0 +1,100 @@
+import {
+    defaultCategories,
+    defaultCategoryIdFor,
+    EMPTY_LEDGER,
+    planNames,
+    type ExpenseDraft,
+} from "@couple-expenses/core";
+import type { Expense, RecurringTemplate, Transfer, TypedRecord } from "@couple-expenses/types";
+import { seededRandom } from "./random";
+
+export const LONG_AGO = "2020-01-01T00:00:00.000Z";
+export const GROCERIES = defaultCategoryIdFor("groceries");
+export const RENT = defaultCategoryIdFor("rent");
+export const LEISURE = defaultCategoryIdFor("leisure");
+
+export const nextId = seededRandom(-1).id;
+
+export const capitalized = (word: string): string => word.charAt(0).toUpperCase() + word.slice(1);
+
+/** Alex, Sam and the default categories. */
+export const couple = (): TypedRecord[] => [
+    ...planNames(EMPTY_LEDGER, { A: "Alex", B: "Sam" }, LONG_AGO),
+    ...defaultCategories(capitalized, LONG_AGO),
+];
+
+const stored = (): { id: string; updatedAt: string; deleted: boolean } => ({
+    id: nextId(),
+    updatedAt: LONG_AGO,
+    deleted: false,
+});
+
+export const anExpense = (fields: Partial<Expense> = {}): { type: "expenses"; record: Expense } => ({
+    type: "expenses",
+    record: {
+        ...stored(),
+        amountCents: 4000,
+        currency: "EUR",
+        payerId: "A",
+        merchantId: null,
+        categoryId: GROCERIES,
+        date: "2027-03-05",
+        note: "",
+        lat: null,
+        lng: null,
+        shareASnapshot: 50,
+        ownSplit: false,
+        recurringId: null,
+        createdBy: "A",
+        createdAt: LONG_AGO,
+        ...fields,
+    },
+});
+
+export const aTransfer = (fields: Partial<Transfer> = {}): { type: "transfers"; record: Transfer } => ({
+    type: "transfers",
+    record: {
+        ...stored(),
+        fromId: "B",
+        toId: fields.fromId === "A" ? "B" : "A",
+        amountCents: 2000,
+        date: "2027-03-05",
+        note: "",
+        createdAt: LONG_AGO,
+        settlementId: null,
+        ...fields,
+    },
+});
+
+export const aTemplate = (
+    fields: Partial<RecurringTemplate> = {}
+): { type: "recurring"; record: RecurringTemplate } => ({
+    type: "recurring",
+    record: {
+        ...stored(),
+        amountCents: 90_000,
+        payerId: "A",
+        merchantId: null,
+        categoryId: RENT,
+        frequency: "monthly",
+        dayOfMonth: 1,
+        startDate: "2027-01-01",
+        endDate: null,
+        nextDue: fields.startDate ?? "2027-01-01",
+        active: true,
+        ...fields,
+    },
+});
+
+export const aDraft = (fields: Partial<ExpenseDraft> = {}): ExpenseDraft => ({
+    id: nextId(),
+    amountCents: 4000,
+    payerId: "A",
+    merchantName: "",
+    categoryId: GROCERIES,
+    ownShareA: null,
+    date: "2027-03-05",
+    note: "",
+    position: null,
+    ...fields,
+});

@@ -1,0 +1,84 @@
+import {
+    addDays,
+    addMonths,
+    allRecords,
+    dayInMonth,
+    DEFAULT_CATEGORIES,
+    defaultCategoryIdFor,
+    EMPTY_LEDGER,
+    explainBalance,
+    ledgerOf,
+    merchantNamed,
+    monthOf,
+    monthPeriod,
+    planSettling,
+    planTransfer,
+    withRecords,
+    type Ledger,
+} from "@couple-expenses/core";
+import type { Day, TypedRecord } from "@couple-expenses/types";
+import { seededRandom } from "./random";
+import { anExpense, couple, LONG_AGO } from "./records";
+
+const MONTHS = 120;
+const PLACES = ["Corner", "Harbour", "Épicerie", "Station", "Green", "Müller", "Old Town", "River", "Sunny", "North"];
+const TRADES = ["Market", "Bakery", "Cinema", "Pharmacy", "Café", "Garage", "Books", "Pizzeria", "Energy", "Florist"];
+const NOTES = ["", "", "", "", "birthday", "for the weekend", "crème and coffee", "receipt in the drawer"];
+
+/**
+ * Ten years up to `today`, with about that many entries, written through the real rules: each month but the last has a
+ * part payment now and then, and a settlement.
+ */
+export const seededLedger = (entries: number, seed: number, today: Day): Ledger => {
+    const random = seededRandom(seed);
+    const merchants = Array.from({ length: Math.ceil(entries / 50) }, (_, index) =>
+        merchantNamed(EMPTY_LEDGER, `${random.pick(PLACES)} ${random.pick(TRADES)} ${index + 1}`, LONG_AGO)
+    ).flatMap((merchant) => (merchant ? Object.assign(merchant, { useCount: random.int(1, 100) }) : []));
+    const categories = DEFAULT_CATEGORIES.map(({ key }) => defaultCategoryIdFor(key));
+    let ledger = ledgerOf([...couple(), ...merchants.map((record): TypedRecord => ({ type: "merchants", record }))]);
+    let written = 0;
+
+    for (let index = 1; index <= MONTHS; index++) {
+        const month = addMonths(monthOf(today), index - MONTHS);
+        const last = index === MONTHS ? today : monthPeriod(month).to;
+        const now = `${last}T20:00:00.000Z`;
+        const count = Math.round((entries * index) / MONTHS) - written - 1;
+        const expenses = Array.from({ length: Math.max(count, 0) }, () => {
+            const date = dayInMonth(month, random.int(1, Number(last.slice(8))));
+            const merchant = random.int(0, merchants.length - 1);
+            const createdAt = `${date}T${random.int(10, 19)}:${random.int(10, 59)}:00.000Z`;
+            return anExpense({
+                id: random.id(),
+                amountCents: random.int(100, 15_000),
+                payerId: random.pick(["A", "B"]),
+                merchantId: merchants[merchant]?.id ?? null,
+                categoryId: categories[merchant % categories.length],
+                shareASnapshot: random.pick([50, 50, 50, 60, 0, 100]),
+                note: random.pick(NOTES),
+                date,
+                createdAt,
+                updatedAt: createdAt,
+            });
+        });
+        ledger = withRecords(ledger, expenses);
+        written += expenses.length + 1;
+        if (random.chance(0.2)) {
+            const part = {
+                id: random.id(),
+                fromId: "B",
+                amountCents: 5000,
+                date: addDays(last, -9),
+                note: "",
+            } as const;
+            ledger = withRecords(ledger, planTransfer(ledger, part, now));
+            written += 1;
+        }
+        if (index < MONTHS) {
+            const expectedCents = explainBalance(ledger, last).totalCents;
+            const request = { settlementId: random.id(), transferId: random.id(), asOfDate: last, expectedCents };
+            ledger = withRecords(ledger, planSettling(ledger, request, now, last));
+        }
+    }
+    // Through JSON, as from storage: no strings shared between records, and nothing cached.
+    return ledgerOf(JSON.parse(JSON.stringify(allRecords(ledger))));
+};

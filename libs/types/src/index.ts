@@ -1,0 +1,5 @@
+export * from "./lib/apiFailure";
+export * from "./lib/limits";
+export * from "./lib/ports";
+export * from "./lib/records";
+export * from "./lib/routes";

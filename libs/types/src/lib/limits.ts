@@ -1,0 +1,17 @@
+const MEGABYTE = 1024 * 1024;
+
+export const LIMITS = {
+    amountCents: 100_000_000,
+    personName: 30,
+    categoryName: 40,
+    merchantName: 100,
+    note: 1000,
+    /** Keeps a settlement under the size of one request, and of one stored value on Android. */
+    entriesPerSettlement: 30_000,
+    restoreBytes: 100 * MEGABYTE,
+    requestBytes: 2 * MEGABYTE,
+    recordsPerBatch: 500,
+    passwordMin: 8,
+    passwordMax: 1024,
+    email: 254,
+} as const;

@@ -1,0 +1,65 @@
+export type Unsubscribe = () => void;
+
+/** Text under keys, kept on the device. */
+export interface KeyValueStore {
+    keys(): Promise<string[]>;
+    read(keys: readonly string[]): Promise<(string | undefined)[]>;
+    /**
+     * Reads `keys` and stores what `change` returns, with no other update in between, from this or any other tab or
+     * task. Resolves once it is on disk. Values are written in the map's order; a crash may keep only the first ones.
+     * If `change` throws, nothing is written.
+     */
+    update(
+        keys: readonly string[],
+        change: (stored: (string | undefined)[]) => ReadonlyMap<string, string>
+    ): Promise<void>;
+    remove(keys: readonly string[]): Promise<void>;
+    /** Reports the keys that another tab wrote. */
+    watch(listener: (keys: string[]) => void): Unsubscribe;
+}
+
+/** Holds the sign-in token, apart from the ledger. */
+export interface SecretStore {
+    read(): Promise<string | null>;
+    write(secret: string): Promise<void>;
+    clear(): Promise<void>;
+}
+
+export interface PushGateway {
+    /** Asks for the system's permission. Null if it is denied. */
+    register(): Promise<string | null>;
+    notifyPartner(expenseId: string): Promise<void>;
+}
+
+export interface Notifier {
+    requestPermission(): Promise<boolean>;
+    show(notification: { title: string; body: string }): Promise<void>;
+}
+
+export interface Position {
+    lat: number;
+    lng: number;
+}
+
+export interface Locator {
+    requestPermission(): Promise<boolean>;
+    /** One read, in the foreground. Null for any failure. */
+    read(): Promise<Position | null>;
+}
+
+export interface PickedFile {
+    bytes: number;
+    text(): Promise<string>;
+}
+
+export interface FileExchange {
+    share(name: string, json: string): Promise<void>;
+    /** Null if the user picks nothing. */
+    pick(): Promise<PickedFile | null>;
+}
+
+export interface Lifecycle {
+    isForeground(): boolean;
+    onResume(listener: () => void): Unsubscribe;
+    onReconnect(listener: () => void): Unsubscribe;
+}

@@ -1,0 +1,70 @@
+import * as z from "zod";
+import { LIMITS } from "./limits";
+import { RECORD_TYPES, recordSchemas, type Day, type Expense, type TypedRecord } from "./records";
+
+export const emailSchema = z
+    .string()
+    .trim()
+    .normalize()
+    .toLowerCase()
+    .max(LIMITS.email)
+    .regex(/^[^\s@\p{Cc}]+@[^\s@\p{Cc}]+$/u, "must be an e-mail address");
+export const passwordSchema = z.string().max(LIMITS.passwordMax);
+export const newPasswordSchema = passwordSchema.min(LIMITS.passwordMin);
+
+export const signInSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const signUpSchema = z.object({ email: emailSchema, password: newPasswordSchema });
+export const signedInSchema = z.object({ token: z.string(), accountId: z.string() });
+export const refusalSchema = z.object({ code: z.string(), message: z.string() });
+export const recordTypeSchema = z.enum(RECORD_TYPES);
+
+/** The record is checked apart, by `readChange`, so that one bad record does not fail its whole batch. */
+export const changeSchema = z.object({ type: z.string(), record: z.unknown() });
+export const batchSchema = z.object({ records: z.array(changeSchema).max(LIMITS.recordsPerBatch) });
+export const batchAnswerSchema = z.object({
+    records: z.array(z.union([z.object({ error: refusalSchema }), changeSchema])),
+});
+export const pageSchema = z.object({
+    records: z.array(changeSchema),
+    cursor: z.int().describe("The server's own timestamp in ms, to send back as `since`"),
+    more: z.boolean(),
+});
+
+export type Credentials = z.infer<typeof signInSchema>;
+export type SignedIn = z.infer<typeof signedInSchema>;
+export type Refusal = z.infer<typeof refusalSchema>;
+export type UncheckedChange = z.infer<typeof changeSchema>;
+export type WriteResult = TypedRecord | { error: Refusal };
+
+export interface RecordPage {
+    records: TypedRecord[];
+    cursor: number;
+    more: boolean;
+}
+
+export const describeIssue = ({ issues: [issue] }: z.ZodError): string =>
+    [issue?.path.join("."), issue?.message].filter(Boolean).join(": ");
+
+export const readChange = ({ type, record }: UncheckedChange): WriteResult => {
+    const known = RECORD_TYPES.find((candidate) => candidate === type);
+    if (known === undefined) {
+        return { error: { code: "unknown_type", message: `type: must be one of ${RECORD_TYPES.join(", ")}` } };
+    }
+    const { data, error } = recordSchemas[known].safeParse(record);
+    return error === undefined
+        ? ({ type: known, record: data } as TypedRecord)
+        : { error: { code: "invalid_record", message: describeIssue(error) } };
+};
+
+/** The server's routes. A method that fails rejects with an ApiFailure. */
+export interface Backend {
+    signUp(credentials: Credentials): Promise<SignedIn>;
+    signIn(credentials: Credentials): Promise<SignedIn>;
+    signOut(token: string): Promise<void>;
+    removeAccount(token: string, password: string): Promise<void>;
+    pull(token: string, since: number | null): Promise<RecordPage>;
+    put(token: string, change: TypedRecord): Promise<TypedRecord>;
+    /** One result for each change, in the same order. */
+    push(token: string, changes: readonly TypedRecord[]): Promise<WriteResult[]>;
+    createInstance(token: string, templateId: string, dueDate: Day): Promise<Expense>;
+}

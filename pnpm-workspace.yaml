@@ -1,0 +1,22 @@
+packages:
+    - "apps/*"
+    - "libs/*"
+    - "e2e"
+    - "tools"
+
+engineStrict: true
+
+onlyBuiltDependencies:
+    - better-sqlite3
+    - esbuild
+
+# The releases that these would otherwise resolve to need Node 22.
+overrides:
+    "@fastify/static>content-disposition": ^2.0.1
+    light-my-request: ~6.6.0
+    sax: ^1.8.1
+patchedDependencies:
+    # Unpatched, Android deletes the database if it once fails to open, and iOS reads back a value that it failed to write.
+    "@react-native-async-storage/async-storage@2.2.0": tools/patches/@react-native-async-storage__async-storage@2.2.0.patch
+    # Paper asks for the native animation driver everywhere, and unpatched the web build warns of that in the console.
+    react-native-web@0.21.4: tools/patches/react-native-web@0.21.4.patch
