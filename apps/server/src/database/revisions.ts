@@ -1,0 +1,54 @@
+import { sql } from "kysely";
+import type { Database } from "./tables";
+
+/** Revision N is the Nth list. A released one is never edited. The SQL must suit both SQLite and PostgreSQL. */
+const REVISIONS: readonly (readonly string[])[] = [
+    [
+        `create table accounts (
+            id text primary key,
+            email text not null unique,
+            password_hash text not null,
+            last_change bigint not null,
+            stored_bytes bigint not null
+        )`,
+        `create table tokens (
+            hash text primary key,
+            account_id text not null references accounts (id)
+        )`,
+        `create index tokens_by_account on tokens (account_id)`,
+        `create table records (
+            account_id text not null references accounts (id),
+            type text not null,
+            id text not null,
+            updated_at text not null,
+            changed_at bigint not null,
+            bytes integer not null,
+            body text not null,
+            primary key (account_id, id, type)
+        )`,
+        `create unique index records_by_change on records (account_id, changed_at)`,
+    ],
+];
+
+/** Brings the database up to date in one transaction. `lock` makes servers that start together take turns. */
+export const applyRevisions = (database: Database, lock?: string): Promise<void> =>
+    database.transaction().execute(async (transaction) => {
+        if (lock !== undefined) {
+            await sql.raw(lock).execute(transaction);
+        }
+        await sql`create table if not exists revisions (number integer primary key)`.execute(transaction);
+        const rows = await transaction.selectFrom("revisions").select("number").execute();
+        const applied = Math.max(0, ...rows.map(({ number }) => number));
+        if (applied > REVISIONS.length) {
+            throw new Error(
+                `The database is from a newer version (revision ${applied}; this one knows ${REVISIONS.length}). ` +
+                    "It was left untouched: update Couple Expenses."
+            );
+        }
+        const statements = REVISIONS.flatMap((revision, index) =>
+            index < applied ? [] : revision.concat(`insert into revisions values (${index + 1})`)
+        );
+        for (const statement of statements) {
+            await sql.raw(statement).execute(transaction);
+        }
+    });

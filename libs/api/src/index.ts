@@ -1,0 +1,2 @@
+export * from "./lib/httpBackend";
+export * from "./lib/serverAddress";

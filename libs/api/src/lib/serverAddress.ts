@@ -1,0 +1,27 @@
+export type AddressReading = { address: string } | { problem: "invalid" | "insecure" };
+
+// Loopback, the private and link-local ranges, and the shared range that home VPNs use.
+const PRIVATE_IPV4 = /^(127|10|192\.168|169\.254|172\.(1[6-9]|2\d|3[01])|100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7]))\./;
+const PRIVATE_IPV6 = /^\[(::1\]|f[cd][0-9a-f]{2}:|fe[89ab][0-9a-f]:)/;
+const PRIVATE_NAME = /^localhost$|\.(localhost|local|home\.arpa|internal)$/;
+
+const isPrivateHost = (host: string): boolean =>
+    /^(\d{1,3}\.){3}\d{1,3}$/.test(host) ? PRIVATE_IPV4.test(host) : PRIVATE_IPV6.test(host) || PRIVATE_NAME.test(host);
+
+/** Reads a typed server address. Plain HTTP would show the password to the network, so it is for private hosts only. */
+export const readServerAddress = (input: string): AddressReading => {
+    const text = input.trim();
+    let url: URL;
+    try {
+        url = new URL(text.includes("://") ? text : `https://${text}`);
+    } catch {
+        return { problem: "invalid" };
+    }
+    if (!["http:", "https:"].includes(url.protocol) || /\s/.test(text) || url.username || url.search || url.hash) {
+        return { problem: "invalid" };
+    }
+    if (url.protocol === "http:" && !isPrivateHost(url.hostname.toLowerCase())) {
+        return { problem: "insecure" };
+    }
+    return { address: `${url.protocol}//${url.host}${url.pathname}`.replace(/\/+$/, "") };
+};
