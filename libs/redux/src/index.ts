@@ -1,0 +1,14 @@
+export { setProfile, switchLocation, switchNotifications } from "./lib/device/settings";
+export * from "./lib/ledger/edits";
+export * from "./lib/ledger/setup";
+export { catchUp, catchUpFully, flagDuplicates } from "./lib/ledger/upkeep";
+export * from "./lib/running";
+export * from "./lib/selectors";
+export type { Services } from "./lib/services";
+export * from "./lib/session/account";
+export * from "./lib/session/signIn";
+export type { AppState, Thunk } from "./lib/state";
+export { StorageFailure, type LinkedAccount, type Profile } from "./lib/storage/profile";
+export * from "./lib/store";
+export { syncNow, syncWithin } from "./lib/sync/rounds";
+export { refusalChanged } from "./lib/sync/syncSlice";

@@ -1,0 +1,31 @@
+import type { Day } from "@couple-expenses/types";
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Profile, StorageFailure } from "../storage/profile";
+
+export interface DeviceState {
+    storage: "opening" | "open" | StorageFailure["reason"];
+    /** Null before onboarding. */
+    profile: Profile | null;
+    today: Day;
+}
+
+const initialState: DeviceState = { storage: "opening", profile: null, today: "" };
+
+export const deviceSlice = createSlice({
+    name: "device",
+    initialState,
+    reducers: {
+        profileRead: (state, { payload }: PayloadAction<Profile | null>) => {
+            state.storage = "open";
+            state.profile = payload;
+        },
+        openingFailed: (state, { payload }: PayloadAction<StorageFailure["reason"]>) => {
+            state.storage = payload;
+        },
+        dayBegan: (state, { payload }: PayloadAction<Day>) => {
+            state.today = payload;
+        },
+    },
+});
+
+export const { profileRead, openingFailed, dayBegan } = deviceSlice.actions;

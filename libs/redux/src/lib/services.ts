@@ -1,0 +1,23 @@
+import type {
+    Backend,
+    Expense,
+    KeyValueStore,
+    Lifecycle,
+    Locator,
+    PushGateway,
+    SecretStore,
+} from "@couple-expenses/types";
+
+/** Everything outside the store. The app injects the device's, and tests their own. */
+export interface Services {
+    storage: KeyValueStore;
+    secrets: SecretStore;
+    lifecycle: Lifecycle;
+    locator: Locator;
+    push: PushGateway;
+    connect(address: string): Backend;
+    now(): Date;
+    newId(): string;
+    /** Tells the user of expenses that the partner has just added. */
+    announce(expenses: readonly Expense[]): Promise<void>;
+}

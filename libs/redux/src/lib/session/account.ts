@@ -1,0 +1,73 @@
+import { allRecords } from "@couple-expenses/core";
+import { ApiFailure, type Backend, type Credentials } from "@couple-expenses/types";
+import { editProfile, setProfile, withAccount } from "../device/settings";
+import { selectAccount, selectLedger } from "../selectors";
+import type { Thunk } from "../state";
+import { inTurn } from "../storage/turns";
+import { commit } from "../storage/writing";
+import { syncNow } from "../sync/rounds";
+import { readToken } from "./token";
+
+const DELETION_RETRY_DELAYS_MS = [500, 1500];
+
+/** Keeps the data and the queue. It works offline too: the server is told if it can be reached. */
+export const leaveAccount = (): Thunk => async (dispatch, getState, context) => {
+    const account = selectAccount(getState());
+    const token = account && (await readToken(context.secrets, account));
+    await dispatch(editProfile(withAccount({ session: "ended" })));
+    await context.secrets.clear();
+    if (account && token) {
+        context
+            .connect(account.server)
+            .signOut(token)
+            .catch(() => {});
+    }
+};
+
+/** Retries what the server refused, and refills a server that was restored from a backup. */
+export const sendEverythingAgain = (): Thunk => async (dispatch, getState) => {
+    await dispatch(
+        inTurn(() => {
+            const changes = allRecords(selectLedger(getState()));
+            return dispatch(commit({ operation: "requeue", changes, profile: withAccount({ cursor: null }) }));
+        })
+    );
+    void dispatch(syncNow());
+};
+
+const hasStatus = (error: unknown, status: number): boolean => error instanceof ApiFailure && error.status === status;
+
+const removeWithRetries = async (backend: Backend, token: string, credentials: Credentials): Promise<void> => {
+    for (let attempt = 0; ; attempt++) {
+        try {
+            return await backend.removeAccount(token, credentials.password);
+        } catch (error) {
+            // After a lost answer, a dead token most likely means that it worked. Only signing in can tell.
+            if (attempt > 0 && hasStatus(error, 401)) {
+                const outcome: unknown = await backend.signIn(credentials).catch((failure: unknown) => failure);
+                if (hasStatus(outcome, 401)) {
+                    return;
+                }
+            }
+            const delay = DELETION_RETRY_DELAYS_MS[attempt];
+            if (delay === undefined || !(error instanceof ApiFailure && error.isTransient) || error.status === 429) {
+                throw error;
+            }
+            await new Promise((resolve) => setTimeout(resolve, delay));
+        }
+    }
+};
+
+/** Deletes the account and its online data. The phone keeps its copy, and goes on alone. */
+export const destroyAccount =
+    (password: string): Thunk =>
+    async (dispatch, getState, { secrets, connect }) => {
+        const account = selectAccount(getState());
+        if (account === null) {
+            return;
+        }
+        const token = (await readToken(secrets, account)) ?? "";
+        await removeWithRetries(connect(account.server), token, { email: account.email, password });
+        await dispatch(setProfile({ account: null }));
+        await secrets.clear();
+    };

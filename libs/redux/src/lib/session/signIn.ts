@@ -1,0 +1,86 @@
+import { allRecords } from "@couple-expenses/core";
+import type { Credentials, PersonId, RecordPage } from "@couple-expenses/types";
+import { editProfile, withAccount } from "../device/settings";
+import { selectAccount, selectLedger } from "../selectors";
+import type { Thunk } from "../state";
+import type { LinkedAccount } from "../storage/profile";
+import { replaceLedger } from "../storage/replacing";
+import { inTurn } from "../storage/turns";
+import { commit } from "../storage/writing";
+import { fetchPages } from "../sync/pull";
+import { syncNow } from "../sync/rounds";
+import { connectionChanged } from "../sync/syncSlice";
+import { storeToken } from "./token";
+
+/** Signed in to an account that is new to this phone. Nothing is stored until the user chooses whose data to keep. */
+export interface Candidate {
+    account: LinkedAccount;
+    token: string;
+    isEmpty: boolean;
+}
+
+const activate =
+    ({ account, token }: Omit<Candidate, "isEmpty">, link: Thunk<Promise<unknown>>): Thunk =>
+    async (dispatch, _getState, { secrets }) => {
+        await storeToken(secrets, account, token);
+        dispatch(connectionChanged("unknown"));
+        await dispatch(link);
+        void dispatch(syncNow());
+    };
+
+const isAccountEmpty =
+    (server: string, token: string): Thunk<Promise<boolean>> =>
+    async (_dispatch, _getState, { connect }) =>
+        (await connect(server).pull(token, null)).records.length === 0;
+
+/** Resolves to null if this is the account that the phone had: syncing then just resumes. */
+export const enterAccount =
+    (route: "signUp" | "signIn", server: string, credentials: Credentials): Thunk<Promise<Candidate | null>> =>
+    async (dispatch, getState, { connect }) => {
+        const { token, accountId } = await connect(server)[route](credentials);
+        const account: LinkedAccount = {
+            id: accountId,
+            email: credentials.email,
+            server,
+            cursor: null,
+            session: "active",
+        };
+        if (selectAccount(getState())?.id === accountId) {
+            await dispatch(activate({ account, token }, editProfile(withAccount({ server, session: "active" }))));
+            return null;
+        }
+        return { account, token, isEmpty: await dispatch(isAccountEmpty(server, token)) };
+    };
+
+/** Resolves to false, having done nothing, if the partner has filled the account meanwhile. */
+export const uploadLocalData =
+    (candidate: Candidate): Thunk<Promise<boolean>> =>
+    async (dispatch, getState) => {
+        const { account, token } = candidate;
+        if (!(await dispatch(isAccountEmpty(account.server, token)))) {
+            return false;
+        }
+        const queueAll = inTurn(() => {
+            const changes = allRecords(selectLedger(getState()));
+            return dispatch(commit({ operation: "requeue", changes, profile: (stored) => ({ ...stored, account }) }));
+        });
+        await dispatch(activate(candidate, queueAll));
+        return true;
+    };
+
+export const downloadAccount =
+    ({ account, token }: Candidate): Thunk<Promise<RecordPage>> =>
+    (dispatch, _getState, { connect }) =>
+        dispatch(fetchPages(connect(account.server), token, null)).finally(() =>
+            dispatch(connectionChanged("unknown"))
+        );
+
+export const adoptDownload = (candidate: Candidate, { records, cursor }: RecordPage, meId: PersonId): Thunk =>
+    activate(candidate, inTurn(replaceLedger(records, { meId, account: { ...candidate.account, cursor } })));
+
+export const abandonCandidate =
+    ({ account, token }: Candidate): Thunk =>
+    (_dispatch, _getState, { connect }) =>
+        connect(account.server)
+            .signOut(token)
+            .catch(() => {});

@@ -1,0 +1,15 @@
+import type { SecretStore } from "@couple-expenses/types";
+import type { LinkedAccount } from "../storage/profile";
+
+type Owner = Pick<LinkedAccount, "id" | "server">;
+
+// The token is stored with its account and server, so that it can never be sent to another.
+const labelOf = ({ id, server }: Owner): string => `${id} ${server} `;
+
+export const storeToken = (secrets: SecretStore, owner: Owner, token: string): Promise<void> =>
+    secrets.write(labelOf(owner) + token);
+
+export const readToken = async (secrets: SecretStore, owner: Owner): Promise<string | null> => {
+    const secret = await secrets.read();
+    return secret?.startsWith(labelOf(owner)) ? secret.slice(labelOf(owner).length) : null;
+};

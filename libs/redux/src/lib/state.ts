@@ -1,0 +1,20 @@
+import { combineReducers, type ThunkAction, type UnknownAction } from "@reduxjs/toolkit";
+import { deviceSlice } from "./device/deviceSlice";
+import { ledgerReducer } from "./ledger/ledgerSlice";
+import type { Services } from "./services";
+import { syncSlice } from "./sync/syncSlice";
+
+export const rootReducer = combineReducers({
+    ledger: ledgerReducer,
+    device: deviceSlice.reducer,
+    sync: syncSlice.reducer,
+});
+
+export type AppState = ReturnType<typeof rootReducer>;
+
+export interface Context extends Services {
+    /** The end of the queue of storage work, and of the queue of sync rounds. */
+    turns: { storage: Promise<unknown>; sync: Promise<unknown>; nextSync: Promise<boolean> | null };
+}
+
+export type Thunk<Result = Promise<void>> = ThunkAction<Result, AppState, Context, UnknownAction>;

@@ -1,0 +1,22 @@
+import type { Backend, TypedRecord } from "@couple-expenses/types";
+import type { Thunk } from "../state";
+import type { Profile } from "../storage/profile";
+import { inTurn } from "../storage/turns";
+import { commit, type Write } from "../storage/writing";
+
+/** One round's connection to the account. */
+export interface Link {
+    backend: Backend;
+    token: string;
+    /** The profile as the round began. */
+    profile: Profile;
+}
+
+/** An answer is dropped if the phone has meanwhile moved to another ledger or account. */
+export const commitAnswer = ({ profile }: Link, write: Write): Thunk<Promise<TypedRecord[]>> =>
+    inTurn(
+        commit({
+            ...write,
+            onlyIf: ({ ledgerId, account }) => ledgerId === profile.ledgerId && account?.id === profile.account?.id,
+        })
+    );
