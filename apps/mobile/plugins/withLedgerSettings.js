@@ -1,0 +1,32 @@
+const {
+    AndroidConfig,
+    withAndroidManifest,
+    withEntitlementsPlist,
+    withGradleProperties,
+} = require("expo/config-plugins");
+
+const STORAGE_SIZE = "AsyncStorage_db_size_in_MB";
+
+/** The default of 6 MB holds about 12,000 entries. */
+const withRoomForTheLedger = (config) =>
+    withGradleProperties(config, (mod) => {
+        mod.modResults = mod.modResults.filter(({ key }) => key !== STORAGE_SIZE);
+        mod.modResults.push({ type: "property", key: STORAGE_SIZE, value: "1024" });
+        return mod;
+    });
+
+/** Android cannot allow plain HTTP for private addresses alone, so the app itself refuses it for public ones. */
+const withHomeNetworkServers = (config) =>
+    withAndroidManifest(config, (mod) => {
+        AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$["android:usesCleartextTraffic"] = "true";
+        return mod;
+    });
+
+/** Notifications are local. Mods run in reverse order, so this plugin must be listed before expo-notifications. */
+const withoutRemotePush = (config) =>
+    withEntitlementsPlist(config, (mod) => {
+        delete mod.modResults["aps-environment"];
+        return mod;
+    });
+
+module.exports = (config) => withoutRemotePush(withHomeNetworkServers(withRoomForTheLedger(config)));

@@ -1,0 +1,32 @@
+import { StatusBar } from "expo-status-bar";
+import type React from "react";
+import { StyleSheet, useColorScheme, View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+import { ToastHost } from "./components/Toast";
+import { Startup } from "./navigation/Startup";
+import { store } from "./store";
+import { COLUMN_WIDTH, THEMES } from "./theme";
+
+export const App: React.FC = () => {
+    const theme = THEMES[useColorScheme() === "dark" ? "dark" : "light"];
+    return (
+        <Provider store={store}>
+            <ThemeProvider theme={theme}>
+                <SafeAreaProvider style={{ backgroundColor: theme.colors.surfaceVariant }}>
+                    <View style={[styles.column, { backgroundColor: theme.colors.background }]}>
+                        <ToastHost>
+                            <Startup />
+                        </ToastHost>
+                    </View>
+                    <StatusBar />
+                </SafeAreaProvider>
+            </ThemeProvider>
+        </Provider>
+    );
+};
+
+const styles = StyleSheet.create({
+    column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+});

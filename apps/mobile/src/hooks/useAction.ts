@@ -1,0 +1,30 @@
+import { useRef, useState } from "react";
+import { describeFailure } from "../failures";
+
+export interface Action {
+    /** Does nothing while earlier work is still running, so a double tap acts once. */
+    run(work: () => Promise<unknown>): void;
+    busy: boolean;
+    failure: string | null;
+}
+
+export const useAction = (): Action => {
+    const running = useRef(false);
+    const [busy, setBusy] = useState(false);
+    const [failure, setFailure] = useState<string | null>(null);
+
+    const attempt = async (work: () => Promise<unknown>): Promise<void> => {
+        running.current = true;
+        setBusy(true);
+        setFailure(null);
+        try {
+            await work();
+        } catch (error) {
+            setFailure(describeFailure(error));
+        }
+        running.current = false;
+        setBusy(false);
+    };
+
+    return { run: (work) => void (running.current || attempt(work)), busy, failure };
+};

@@ -1,0 +1,101 @@
+import { selectProfile, selectSyncStatus } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import { NavigationContainer, StackActions, useNavigationContainerRef } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { useEffect, useState } from "react";
+import type React from "react";
+import { Linking } from "react-native";
+import { useTheme } from "react-native-paper";
+import { DialogHost } from "../components/Dialog";
+import { useAppSelector } from "../hooks/store";
+import { keepAvailableOffline } from "../platform/system";
+import { navigationTheme, type AppTheme } from "../theme";
+import { deferred, loadScreens } from "./deferred";
+import { HOME_LINK, type Routes } from "./routes";
+import { Tabs } from "./Tabs";
+
+const { Navigator, Group, Screen } = createNativeStackNavigator<Routes>();
+
+const FIRST_RUN = { Onboarding: deferred("OnboardingScreen"), Join: deferred("AccountScreen") };
+
+const PAGES = {
+    Tabs,
+    Explanation: deferred("ExplanationScreen"),
+    Entries: deferred("EntriesScreen"),
+    EntryDetail: deferred("EntryDetailScreen"),
+    SettleUp: deferred("SettleUpScreen"),
+    Settlements: deferred("SettlementsScreen"),
+    Statement: deferred("StatementScreen"),
+    LateChanges: deferred("LateChangesScreen"),
+    Categories: deferred("CategoriesScreen"),
+    Recurring: deferred("RecurringScreen"),
+    Settings: deferred("SettingsScreen"),
+    Account: deferred("AccountScreen"),
+};
+
+const SHEETS = {
+    ExpenseSheet: deferred("ExpenseSheet"),
+    TransferSheet: deferred("TransferSheet"),
+    CategorySheet: deferred("CategorySheet"),
+    RecurringSheet: deferred("RecurringSheet"),
+    NamesSheet: deferred("NamesSheet"),
+};
+
+const screensOf = (components: { [Name in keyof Routes]?: unknown }): React.ReactNode =>
+    Object.entries(components).map(([name, component]) => (
+        <Screen key={name} name={name as keyof Routes} component={component as React.FC} />
+    ));
+
+// A host in each screen, since iOS shows a dialog only from the screen that is on top.
+const withDialogs = ({ children }: { children: React.ReactElement }): React.ReactElement => (
+    <DialogHost>{children}</DialogHost>
+);
+
+const PRELOAD_DELAY_MS = 100;
+
+export const Navigation: React.FC = () => {
+    const navigation = useNavigationContainerRef<Routes>();
+    const theme = useTheme<AppTheme>();
+    const [isReady, setReady] = useState(false);
+    const hasLedger = useAppSelector((state) => selectProfile(state) !== null);
+    const isExpired = useAppSelector((state) => selectSyncStatus(state) === "expired");
+
+    // After Home is drawn, and before the connection can be lost. A screen that needs them tries again.
+    useEffect(() => {
+        const timer = setTimeout(() => void loadScreens().then(keepAvailableOffline, () => {}), PRELOAD_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
+
+    useEffect(() => {
+        if (isReady && isExpired) {
+            navigation.navigate("Account");
+        }
+    }, [navigation, isReady, isExpired]);
+
+    useEffect(() => {
+        const subscription = Linking.addEventListener("url", ({ url }) => {
+            if (url === HOME_LINK && hasLedger) {
+                navigation.dispatch(StackActions.popTo("Tabs", { screen: "Home" }));
+            }
+        });
+        return () => subscription.remove();
+    }, [navigation, hasLedger]);
+
+    return (
+        <NavigationContainer
+            ref={navigation}
+            theme={navigationTheme(theme)}
+            documentTitle={{ formatter: () => t("appName") }}
+            onReady={() => setReady(true)}
+        >
+            <Navigator screenOptions={{ headerShown: false }} screenLayout={withDialogs}>
+                {screensOf(hasLedger ? PAGES : FIRST_RUN)}
+                {hasLedger && (
+                    <Group screenOptions={{ presentation: "transparentModal", animation: "fade" }}>
+                        {screensOf(SHEETS)}
+                    </Group>
+                )}
+            </Navigator>
+        </NavigationContainer>
+    );
+};

@@ -1,0 +1,45 @@
+import { keepRunning, openStorage, refusalChanged } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import { useEffect } from "react";
+import type React from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "../components/Button";
+import { EmptyState } from "../components/EmptyState";
+import { useToast } from "../components/Toast";
+import { describeFailure } from "../failures";
+import { useAppDispatch, useAppSelector } from "../hooks/store";
+import { Navigation } from "./Navigation";
+
+/** Opens the ledger and keeps it running; shows the screens once it is open. */
+export const Startup: React.FC = () => {
+    const dispatch = useAppDispatch();
+    const toast = useToast();
+    const storage = useAppSelector((state) => state.device.storage);
+    const reason = useAppSelector((state) => state.sync.refusal);
+
+    useEffect(() => dispatch(keepRunning((error) => toast(describeFailure(error)))), [dispatch, toast]);
+
+    useEffect(() => {
+        if (reason !== null) {
+            toast(t("sync.refusal", { reason }));
+            dispatch(refusalChanged(null));
+        }
+    }, [dispatch, toast, reason]);
+
+    if (storage === "opening" || storage === "open") {
+        return storage === "open" && <Navigation />;
+    }
+    return (
+        <View style={styles.centred}>
+            <EmptyState
+                icon="warning"
+                title={t("startup.title")}
+                hint={t(`startup.${storage === "outdated" ? "failed" : storage}`)}
+            >
+                <Button label={t("action.retry")} onPress={() => void dispatch(openStorage())} />
+            </EmptyState>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({ centred: { flex: 1, justifyContent: "center" } });

@@ -1,0 +1,40 @@
+import { t } from "@couple-expenses/translations";
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
+import type React from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Icon, type IconName } from "../components/Icon";
+import { HomeScreen } from "../screens/Home/HomeScreen";
+import { useColors } from "../theme";
+import { deferred } from "./deferred";
+import type { TabRoutes } from "./routes";
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+const HistoryScreen = deferred("HistoryScreen");
+const StatsScreen = deferred("StatsScreen");
+
+const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <Icon name={icon} color={color} />,
+});
+
+export const Tabs: React.FC = () => {
+    const colors = useColors();
+    const height = 44 + 18 * useWindowDimensions().fontScale + useSafeAreaInsets().bottom;
+    return (
+        <Navigator
+            screenOptions={{
+                headerShown: false,
+                tabBarInactiveTintColor: colors.onSurfaceVariant,
+                tabBarLabelPosition: "below-icon",
+                tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+                tabBarStyle: { height, paddingTop: 2 },
+            }}
+        >
+            <Screen name="Home" component={HomeScreen} options={tab(t("home.title"), "home")} />
+            <Screen name="History" component={HistoryScreen} options={tab(t("history.title"), "history")} />
+            <Screen name="Stats" component={StatsScreen} options={tab(t("stats.title"), "stats")} />
+        </Navigator>
+    );
+};

@@ -1,0 +1,26 @@
+import type { Locator } from "@couple-expenses/types";
+import {
+    Accuracy,
+    getCurrentPositionAsync,
+    getForegroundPermissionsAsync,
+    requestForegroundPermissionsAsync,
+} from "expo-location";
+
+export const locator: Locator = {
+    requestPermission: async () => (await requestForegroundPermissionsAsync()).granted,
+    read: async () => {
+        try {
+            if (!(await getForegroundPermissionsAsync()).granted) {
+                return null;
+            }
+            // The default accuracy is 100 m, which is the whole radius of a match.
+            const { coords } = await getCurrentPositionAsync({
+                accuracy: Accuracy.High,
+                mayShowUserSettingsDialog: false,
+            });
+            return { lat: coords.latitude, lng: coords.longitude };
+        } catch {
+            return null;
+        }
+    },
+};

@@ -1,0 +1,18 @@
+import type { Locator } from "@couple-expenses/types";
+
+const locate = (): Promise<GeolocationPosition | GeolocationPositionError> =>
+    new Promise((resolve) => {
+        navigator.geolocation.getCurrentPosition(resolve, resolve, { enableHighAccuracy: true, timeout: 15_000 });
+    });
+
+export const locator: Locator = {
+    // A browser asks only when a position is wanted.
+    requestPermission: async () => {
+        const result = await locate();
+        return "coords" in result || result.code !== result.PERMISSION_DENIED;
+    },
+    read: async () => {
+        const result = await locate();
+        return "coords" in result ? { lat: result.coords.latitude, lng: result.coords.longitude } : null;
+    },
+};

@@ -1,0 +1,57 @@
+import type { KeyValueStore } from "@couple-expenses/types";
+import { openDB, type IDBPDatabase } from "idb";
+
+// IndexedDB, because localStorage is full at about 12,000 entries.
+const NAME = "couple-expenses";
+const STORE = "values";
+
+type Database = IDBPDatabase<{ [STORE]: { key: string; value: string } }>;
+
+const otherTabs = new BroadcastChannel(NAME);
+let connection: Promise<Database> | undefined;
+let askedToPersist = false;
+
+const forget = (): void => {
+    connection = undefined;
+};
+
+const open = (): Promise<Database> => {
+    connection ??= openDB(NAME, 1, { upgrade: (database) => database.createObjectStore(STORE), terminated: forget });
+    connection.catch(forget);
+    return connection;
+};
+
+export const storage: KeyValueStore = {
+    keys: async () => (await open()).getAllKeys(STORE),
+    read: async (keys) => {
+        const { store } = (await open()).transaction(STORE);
+        return Promise.all(keys.map((key) => store.get(key)));
+    },
+    update: async (keys, change) => {
+        const { store, done } = (await open()).transaction(STORE, "readwrite", { durability: "strict" });
+        const write = async (): Promise<string[]> => {
+            const values = change(await Promise.all(keys.map((key) => store.get(key))));
+            await Promise.all(Array.from(values, ([key, value]) => store.put(value, key)));
+            return [...values.keys()];
+        };
+        const [written] = await Promise.all([write(), done]);
+        if (written.length > 0) {
+            // oxlint-disable-next-line unicorn/require-post-message-target-origin -- a channel takes none
+            otherTabs.postMessage(written);
+        }
+        if (!askedToPersist) {
+            askedToPersist = true;
+            // Asks the browser not to clear the ledger when the disk runs low. Only secure pages can.
+            void navigator.storage?.persist();
+        }
+    },
+    remove: async (keys) => {
+        const { store, done } = (await open()).transaction(STORE, "readwrite");
+        await Promise.all([...keys.map((key) => store.delete(key)), done]);
+    },
+    watch: (listener) => {
+        const onMessage = ({ data }: MessageEvent<string[]>): void => listener(data);
+        otherTabs.addEventListener("message", onMessage);
+        return () => otherTabs.removeEventListener("message", onMessage);
+    },
+};

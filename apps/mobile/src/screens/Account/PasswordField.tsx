@@ -1,0 +1,38 @@
+import { t } from "@couple-expenses/translations";
+import { LIMITS, passwordSchema } from "@couple-expenses/types";
+import { useState } from "react";
+import type React from "react";
+import type { FieldValues } from "react-hook-form";
+import { IconButton } from "../../components/Button";
+import { typedAs } from "../../forms/schemas";
+import { TextField, type FieldProps } from "../../forms/TextField";
+
+export const passwordField = typedAs((value) => {
+    if (value === "") {
+        return t("account.invalid.password");
+    }
+    return passwordSchema.safeParse(value).success ? { value } : t("invalid.tooLong", { most: LIMITS.passwordMax });
+});
+
+export const PasswordField = <Form extends FieldValues>(
+    props: FieldProps<Form> & { onSubmitEditing: () => void }
+): React.ReactElement => {
+    const [isShown, setShown] = useState(false);
+    return (
+        <TextField
+            label={t("account.password")}
+            secureTextEntry={!isShown}
+            autoCapitalize="none"
+            autoCorrect={false}
+            autoComplete="current-password"
+            trailing={
+                <IconButton
+                    icon={isShown ? "hide" : "show"}
+                    label={t(isShown ? "account.hidePassword" : "account.showPassword")}
+                    onPress={() => setShown(!isShown)}
+                />
+            }
+            {...props}
+        />
+    );
+};

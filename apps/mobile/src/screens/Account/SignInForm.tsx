@@ -1,0 +1,87 @@
+import { readServerAddress } from "@couple-expenses/api";
+import { enterAccount, selectAccount, selectProfile, type Candidate } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import { emailSchema, newPasswordSchema } from "@couple-expenses/types";
+import { zodResolver } from "@hookform/resolvers/zod";
+import type React from "react";
+import { useForm } from "react-hook-form";
+import * as z from "zod";
+import { Button } from "../../components/Button";
+import { Card } from "../../components/Layout";
+import { Failure } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { typedAs } from "../../forms/schemas";
+import { TextField } from "../../forms/TextField";
+import { useAppDispatch, useAppSelector } from "../../hooks/store";
+import { useAction } from "../../hooks/useAction";
+import { defaultServerAddress } from "../../platform/system";
+import { PasswordField, passwordField } from "./PasswordField";
+
+const schema = z.object({
+    server: typedAs((text) => {
+        const reading = readServerAddress(text);
+        return "address" in reading ? { value: reading.address } : t(`account.invalid.${reading.problem}`);
+    }),
+    email: typedAs((text) => {
+        const value = emailSchema.safeParse(text).data;
+        return value === undefined ? t("account.invalid.email") : { value };
+    }),
+    password: passwordField,
+});
+
+/** `onEntered` gets the account if it is new to this phone, and null if syncing has simply resumed. */
+export const SignInForm: React.FC<{ onEntered: (candidate: Candidate | null) => Promise<void> }> = ({ onEntered }) => {
+    const dispatch = useAppDispatch();
+    const account = useAppSelector(selectAccount);
+    const isJoining = useAppSelector((state) => selectProfile(state) === null);
+    const { run, busy, failure } = useAction();
+    const { control, handleSubmit, setError } = useForm({
+        resolver: zodResolver(schema),
+        defaultValues: { server: account?.server ?? defaultServerAddress(), email: account?.email ?? "", password: "" },
+    });
+
+    const enter = (route: "signIn" | "signUp"): void =>
+        run(
+            handleSubmit(async ({ server, ...credentials }) => {
+                if (route === "signUp" && !newPasswordSchema.safeParse(credentials.password).success) {
+                    setError("password", { message: t("account.invalid.shortPassword") });
+                    return;
+                }
+                await onEntered(await dispatch(enterAccount(route, server, credentials)));
+            })
+        );
+
+    return (
+        <>
+            <Text kind="hint">{t(isJoining ? "account.joinIntro" : "account.intro")}</Text>
+            <Card padded>
+                <TextField
+                    control={control}
+                    name="server"
+                    label={t("account.server")}
+                    inputMode="url"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+                <TextField
+                    control={control}
+                    name="email"
+                    label={t("account.email")}
+                    inputMode="email"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    autoComplete="email"
+                />
+                <PasswordField control={control} name="password" onSubmitEditing={() => enter("signIn")} />
+                <Failure message={failure} />
+                <Button label={t("account.signIn")} busy={busy} onPress={() => enter("signIn")} />
+                {!isJoining && (
+                    <>
+                        <Button kind="tonal" label={t("account.signUp")} onPress={() => enter("signUp")} />
+                        <Text kind="caption">{t("account.noReset")}</Text>
+                    </>
+                )}
+            </Card>
+        </>
+    );
+};

@@ -1,0 +1,59 @@
+import { activeCategories, isCategoryInUse } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type { Category } from "@couple-expenses/types";
+import { useState } from "react";
+import type React from "react";
+import { Button } from "../../components/Button";
+import { categoryOptions, Choice } from "../../components/Choice";
+import { Dialog } from "../../components/Dialog";
+import { Text } from "../../components/Text";
+import { useLedger } from "../../hooks/store";
+
+interface Props {
+    category: Category;
+    onRemove: (mergeInto: string | null) => void;
+    onCancel: () => void;
+}
+
+/** Confirms a deletion; for a category in use, offers a merge instead. */
+export const RemovalDialog: React.FC<Props> = ({ category: { id, name }, onRemove, onCancel }) => {
+    const ledger = useLedger();
+    const [targetId, setTargetId] = useState("");
+    const targets = activeCategories(ledger).filter((other) => other.id !== id);
+
+    if (!isCategoryInUse(ledger, id)) {
+        return (
+            <Dialog
+                title={t("categories.deleteTitle", { name })}
+                onCancel={onCancel}
+                buttons={<Button kind="destructive" label={t("action.delete")} onPress={() => onRemove(null)} />}
+            >
+                <Text>{t("categories.deleteBody")}</Text>
+            </Dialog>
+        );
+    }
+    return (
+        <Dialog
+            title={t("categories.inUseTitle", { name })}
+            onCancel={onCancel}
+            buttons={
+                <Button
+                    kind="destructive"
+                    label={t("categories.merge")}
+                    disabled={targetId === ""}
+                    onPress={() => onRemove(targetId)}
+                />
+            }
+        >
+            <Text>{t(targets.length === 0 ? "failure.rule.lastCategory" : "categories.inUseBody")}</Text>
+            {targets.length > 0 && (
+                <Choice
+                    label={t("categories.mergeInto")}
+                    options={categoryOptions(targets)}
+                    value={targetId}
+                    onChange={setTargetId}
+                />
+            )}
+        </Dialog>
+    );
+};

@@ -1,0 +1,21 @@
+import { search } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { EntryList } from "../../components/EntryList";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useLedger } from "../../hooks/store";
+import type { ScreenProps } from "../../navigation/routes";
+
+/** The entries behind one line of an explanation. */
+export const EntriesScreen: React.FC<ScreenProps<"Entries">> = ({ route: { params } }) => {
+    const { entries } = search(useLedger(), params.criteria);
+    return (
+        <Screen list title={params.title}>
+            <EntryList
+                items={entries}
+                header={<Text kind="hint">{t("entry.count", { count: entries.length })}</Text>}
+            />
+        </Screen>
+    );
+};

@@ -1,0 +1,28 @@
+import { balanceOf, explainBalance } from "@couple-expenses/core";
+import { longDay, t } from "@couple-expenses/translations";
+import type React from "react";
+import { ExplanationTable } from "../../components/ExplanationTable";
+import { Screen } from "../../components/Screen";
+import { SentenceCard } from "../../components/SentenceCard";
+import { useLedger, useNames, useToday } from "../../hooks/store";
+import { balanceSentence } from "../../wording";
+
+export const ExplanationScreen: React.FC = () => {
+    const ledger = useLedger();
+    const today = useToday();
+    const { balanceCents, settlement } = balanceOf(ledger);
+    return (
+        <Screen title={t("explanation.title")}>
+            <SentenceCard
+                sentence={balanceSentence(useNames(), balanceCents)}
+                cents={balanceCents}
+                caption={
+                    settlement
+                        ? t("explanation.since", { day: longDay(settlement.asOfDate, today) })
+                        : t("explanation.always")
+                }
+            />
+            <ExplanationTable explanation={explainBalance(ledger)} />
+        </Screen>
+    );
+};

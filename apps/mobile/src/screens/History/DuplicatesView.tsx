@@ -1,0 +1,71 @@
+import { flaggedPairs, type FlaggedPair } from "@couple-expenses/core";
+import { dismissFlag } from "@couple-expenses/redux";
+import { shortDay, t } from "@couple-expenses/translations";
+import type React from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider } from "react-native-paper";
+import { Button, IconButton } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { EntryRow } from "../../components/EntryRow";
+import { Fill, Row } from "../../components/Layout";
+import { LongList } from "../../components/LongList";
+import { Failure } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { useAppDispatch, useLedger } from "../../hooks/store";
+import { useAction } from "../../hooks/useAction";
+import { useDeleteEntry } from "../../hooks/useDeleteEntry";
+import { GUTTER } from "../../theme";
+import { entryTitle } from "../../wording";
+
+const Pair: React.FC<FlaggedPair> = ({ flag, expenses }) => {
+    const dispatch = useAppDispatch();
+    const ledger = useLedger();
+    const deleteEntry = useDeleteEntry();
+    const { run, failure } = useAction();
+    return (
+        <View testID="duplicate-pair">
+            {expenses.map((expense) => (
+                <Row key={expense.id} gap={0}>
+                    <Fill style={styles.besideButton}>
+                        <EntryRow entry={expense} />
+                    </Fill>
+                    <IconButton
+                        icon="delete"
+                        label={t("duplicates.deleteOne", {
+                            title: entryTitle(ledger, expense),
+                            day: shortDay(expense.date),
+                        })}
+                        onPress={() => run(() => deleteEntry(expense))}
+                    />
+                </Row>
+            ))}
+            <Failure message={failure} />
+            <Row spread style={styles.dismissal}>
+                <Text kind="hint">{t("duplicates.dismissHint")}</Text>
+                <Button
+                    kind="text"
+                    label={t("duplicates.dismiss")}
+                    onPress={() => run(() => dispatch(dismissFlag(flag)))}
+                />
+            </Row>
+            <Divider />
+        </View>
+    );
+};
+
+const drawPair = (pair: FlaggedPair): React.ReactElement => <Pair {...pair} />;
+
+export const DuplicatesView: React.FC<{ switcher: React.ReactNode }> = ({ switcher }) => (
+    <LongList
+        items={flaggedPairs(useLedger())}
+        keyOf={({ flag }) => flag.id}
+        draw={drawPair}
+        header={switcher}
+        empty={<EmptyState icon="copy" title={t("duplicates.none")} hint={t("duplicates.noneHint")} />}
+    />
+);
+
+const styles = StyleSheet.create({
+    besideButton: { marginRight: -12 },
+    dismissal: { paddingLeft: GUTTER },
+});

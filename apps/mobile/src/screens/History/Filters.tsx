@@ -1,0 +1,61 @@
+import { listedCategories } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { useController, type Control } from "react-hook-form";
+import { StyleSheet } from "react-native";
+import { categoryOptions, Choice, personOptions } from "../../components/Choice";
+import { Card, Fill, Row } from "../../components/Layout";
+import { ChoiceField } from "../../forms/ChoiceField";
+import { DayField } from "../../forms/DayField";
+import { TextField } from "../../forms/TextField";
+import { useLedger, useNames } from "../../hooks/store";
+import type { TypedSearch } from "./searchForm";
+
+export const Filters: React.FC<{ control: Control<TypedSearch, unknown, unknown> }> = ({ control }) => {
+    const { value: chosen, onChange } = useController({ control, name: "categoryIds" }).field;
+    return (
+        <Card padded>
+            <ChoiceField
+                control={control}
+                name="kind"
+                label={t("history.type")}
+                options={[
+                    { value: "", label: t("history.anyType") },
+                    { value: "expense", label: t("history.expenses") },
+                    { value: "transfer", label: t("history.transfers") },
+                ]}
+            />
+            <ChoiceField
+                control={control}
+                name="payerId"
+                label={t("field.payer")}
+                options={[{ value: "", label: t("history.anyPayer") }, ...personOptions(useNames())]}
+            />
+            <Choice
+                label={t("history.categories")}
+                options={categoryOptions(listedCategories(useLedger()))}
+                value={chosen}
+                onChange={(id) =>
+                    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id])
+                }
+            />
+            <Row style={styles.top}>
+                <Fill>
+                    <TextField
+                        control={control}
+                        name="leastCents"
+                        label={t("history.leastAmount")}
+                        inputMode="decimal"
+                    />
+                </Fill>
+                <Fill>
+                    <TextField control={control} name="mostCents" label={t("history.mostAmount")} inputMode="decimal" />
+                </Fill>
+            </Row>
+            <DayField control={control} name="from" label={t("history.from")} />
+            <DayField control={control} name="to" label={t("history.to")} />
+        </Card>
+    );
+};
+
+const styles = StyleSheet.create({ top: { alignItems: "flex-start" } });

@@ -1,0 +1,66 @@
+import { flaggedPairs } from "@couple-expenses/core";
+import { flagDuplicates } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { useCallback, useState } from "react";
+import type React from "react";
+import { Button } from "../../components/Button";
+import { Choice } from "../../components/Choice";
+import { Screen } from "../../components/Screen";
+import { useToast } from "../../components/Toast";
+import { describeFailure } from "../../failures";
+import { useAppDispatch, useLedger } from "../../hooks/store";
+import { CalendarView } from "./CalendarView";
+import { DuplicatesView } from "./DuplicatesView";
+import { SearchView } from "./SearchView";
+
+const VIEWS = { list: SearchView, calendar: CalendarView, duplicates: DuplicatesView };
+
+export const HistoryScreen: React.FC = () => {
+    const navigation = useNavigation();
+    const dispatch = useAppDispatch();
+    const toast = useToast();
+    const [view, setView] = useState<keyof typeof VIEWS>("list");
+    const count = flaggedPairs(useLedger()).length;
+    const View = VIEWS[view];
+
+    useFocusEffect(
+        useCallback(() => {
+            // Once the list has been drawn.
+            const timer = setTimeout(
+                () => dispatch(flagDuplicates()).catch((error: unknown) => toast(describeFailure(error))),
+                50
+            );
+            return () => clearTimeout(timer);
+        }, [dispatch, toast])
+    );
+
+    const switcher = (
+        <Choice
+            hideLabel
+            label={t("history.view")}
+            value={view}
+            onChange={setView}
+            options={[
+                { value: "list", label: t("history.list") },
+                { value: "calendar", label: t("history.calendar") },
+                {
+                    value: "duplicates",
+                    label: count === 0 ? t("duplicates.title") : t("duplicates.titleWithCount", { count }),
+                },
+            ]}
+        />
+    );
+    return (
+        <Screen
+            tab
+            list
+            title={t("history.title")}
+            actions={
+                <Button kind="text" label={t("settlements.title")} onPress={() => navigation.navigate("Settlements")} />
+            }
+        >
+            <View switcher={switcher} />
+        </Screen>
+    );
+};

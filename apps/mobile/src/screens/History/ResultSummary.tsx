@@ -1,0 +1,31 @@
+import type { SearchResult } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { Button } from "../../components/Button";
+import { Row } from "../../components/Layout";
+import { Text } from "../../components/Text";
+import { money } from "../../wording";
+
+interface Props {
+    /** Undefined while a criterion cannot be read. */
+    result: SearchResult | undefined;
+    scope?: string;
+    onClear?: () => void;
+}
+
+export const ResultSummary: React.FC<Props> = ({ result, scope, onClear }) => {
+    const parts = result && [
+        scope,
+        t("history.results", { count: result.entries.length }),
+        result.expenseCents > 0 && t("history.spent", { amount: money.amount(result.expenseCents) }),
+        result.transferCents > 0 && t("history.transferred", { amount: money.amount(result.transferCents) }),
+    ];
+    return (
+        <Row spread>
+            <Text kind="label" aria-live="polite">
+                {parts?.filter(Boolean).join(" · ") ?? t("history.fixFilters")}
+            </Text>
+            {onClear && <Button kind="text" label={t("history.clear")} onPress={onClear} />}
+        </Row>
+    );
+};

@@ -1,0 +1,34 @@
+import { selectAccount, selectIsDamaged, setDamageAside } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { Button } from "../../components/Button";
+import { useAsk } from "../../components/Dialog";
+import { Column } from "../../components/Layout";
+import { Failure } from "../../components/Notice";
+import { useAppDispatch, useAppSelector } from "../../hooks/store";
+import { useAction } from "../../hooks/useAction";
+
+export const DamageNotice: React.FC = () => {
+    const dispatch = useAppDispatch();
+    const ask = useAsk();
+    const { run, failure } = useAction();
+    const isDamaged = useAppSelector(selectIsDamaged);
+    const hasAccount = useAppSelector((state) => selectAccount(state) !== null);
+
+    const goOn = async (): Promise<void> => {
+        const body = t(hasAccount ? "damage.withAccount" : "damage.alone");
+        if (await ask({ title: t("damage.title"), body, answers: [{ label: t("action.continue"), value: true }] })) {
+            await dispatch(setDamageAside());
+        }
+    };
+
+    return (
+        isDamaged && (
+            <Column gap={4}>
+                <Failure message={t("damage.notice")} />
+                <Button kind="text" label={t("damage.action")} onPress={() => run(goOn)} />
+                <Failure message={failure} />
+            </Column>
+        )
+    );
+};

@@ -1,0 +1,8 @@
+import type React from "react";
+import { Image, StyleSheet } from "react-native";
+
+export const Logo: React.FC = () => (
+    <Image aria-hidden source={require("../../../assets/icon.png")} style={styles.logo} />
+);
+
+const styles = StyleSheet.create({ logo: { width: 88, height: 88, marginBottom: 12, borderRadius: 24 } });

@@ -1,0 +1,54 @@
+import { categoryFor, listedTemplates } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { CategoryBadge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { Card } from "../../components/Layout";
+import { ListRow } from "../../components/ListRow";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useLedger, useNames, useToday } from "../../hooks/store";
+import type { ScreenProps } from "../../navigation/routes";
+import { money, purchaseTitle } from "../../wording";
+import { nextDueText } from "./scheduleText";
+
+export const RecurringScreen: React.FC<ScreenProps<"Recurring">> = ({ navigation }) => {
+    const ledger = useLedger();
+    const names = useNames();
+    const today = useToday();
+    const templates = listedTemplates(ledger);
+    return (
+        <Screen
+            title={t("recurring.title")}
+            footer={
+                <Button
+                    icon="add"
+                    label={t("recurring.add")}
+                    onPress={() => navigation.navigate("RecurringSheet", {})}
+                />
+            }
+        >
+            {templates.length === 0 && (
+                <EmptyState icon="recurring" title={t("recurring.empty")} hint={t("recurring.emptyHint")} />
+            )}
+            <Card>
+                {templates.map((template) => (
+                    <ListRow
+                        key={template.id}
+                        title={purchaseTitle(ledger, template)}
+                        hint={t("recurring.summary", {
+                            frequency: t(`recurring.${template.frequency}`),
+                            name: names[template.payerId],
+                        })}
+                        figure={money.amount(template.amountCents)}
+                        leading={<CategoryBadge category={categoryFor(ledger, template.categoryId)} />}
+                        onPress={() => navigation.navigate("RecurringSheet", { editId: template.id })}
+                    >
+                        <Text kind="label">{nextDueText(template, today)}</Text>
+                    </ListRow>
+                ))}
+            </Card>
+        </Screen>
+    );
+};

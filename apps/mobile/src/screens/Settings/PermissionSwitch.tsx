@@ -1,0 +1,52 @@
+import { selectProfile, switchLocation, switchNotifications } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import { useState } from "react";
+import type React from "react";
+import { StyleSheet } from "react-native";
+import { Badge } from "../../components/Badge";
+import { Button } from "../../components/Button";
+import { Column } from "../../components/Layout";
+import { SwitchRow } from "../../components/ListRow";
+import { Failure, Notice } from "../../components/Notice";
+import { Text } from "../../components/Text";
+import { useAppDispatch, useAppSelector } from "../../hooks/store";
+import { useAction } from "../../hooks/useAction";
+import { openSystemSettings } from "../../platform/system";
+import { GUTTER } from "../../theme";
+
+const SWITCHES = { location: switchLocation, notifications: switchNotifications };
+
+/** An opt-in that needs the system's permission, and goes back off without it. */
+export const PermissionSwitch: React.FC<{ feature: keyof typeof SWITCHES }> = ({ feature }) => {
+    const dispatch = useAppDispatch();
+    const { run, failure } = useAction();
+    const isOn = useAppSelector((state) => selectProfile(state)?.[`${feature}Enabled`] === true);
+    const [isDenied, setDenied] = useState(false);
+    const [explainsBrowser, setExplainsBrowser] = useState(false);
+    return (
+        <>
+            <SwitchRow
+                padded
+                title={t(`settings.${feature}`)}
+                hint={t(`settings.${feature}Hint`)}
+                leading={<Badge icon={feature} />}
+                value={isOn}
+                onChange={(on) => run(async () => setDenied((await dispatch(SWITCHES[feature](on))) !== on))}
+            />
+            <Failure message={failure} />
+            {isDenied && (
+                <Column gap={0} style={styles.denial}>
+                    <Notice message={t("settings.denied")} />
+                    <Button
+                        kind="text"
+                        label={t("settings.openSystem")}
+                        onPress={() => (openSystemSettings ? run(openSystemSettings) : setExplainsBrowser(true))}
+                    />
+                    {explainsBrowser && <Text kind="hint">{t("settings.browserSettings")}</Text>}
+                </Column>
+            )}
+        </>
+    );
+};
+
+const styles = StyleSheet.create({ denial: { paddingHorizontal: GUTTER, paddingBottom: 8 } });

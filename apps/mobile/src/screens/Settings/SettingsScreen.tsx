@@ -1,0 +1,89 @@
+import { selectAccount, selectIsSignedIn, setProfile } from "@couple-expenses/redux";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { StyleSheet, View } from "react-native";
+import { Badge } from "../../components/Badge";
+import { Choice, personOptions } from "../../components/Choice";
+import { Card, Section } from "../../components/Layout";
+import { ListRow } from "../../components/ListRow";
+import { Failure } from "../../components/Notice";
+import { Screen } from "../../components/Screen";
+import { Text } from "../../components/Text";
+import { useAppDispatch, useAppSelector, useMeId, useNames } from "../../hooks/store";
+import { useAction } from "../../hooks/useAction";
+import { useExport } from "../../hooks/useExport";
+import type { ScreenProps } from "../../navigation/routes";
+import { GUTTER } from "../../theme";
+import { PermissionSwitch } from "./PermissionSwitch";
+
+export const SettingsScreen: React.FC<ScreenProps<"Settings">> = ({ navigation }) => {
+    const dispatch = useAppDispatch();
+    const names = useNames();
+    const exportLedger = useExport();
+    const { run, failure } = useAction();
+    const email = useAppSelector((state) => (selectIsSignedIn(state) ? selectAccount(state)?.email : undefined));
+
+    return (
+        <Screen title={t("settings.title")} footer={failure !== null && <Failure message={failure} />}>
+            <Section title={t("settings.ledger")}>
+                <Card>
+                    <ListRow
+                        title={t("categories.title")}
+                        hint={t("categories.hint")}
+                        leading={<Badge icon="category" />}
+                        onPress={() => navigation.navigate("Categories")}
+                    />
+                    <ListRow
+                        title={t("recurring.title")}
+                        hint={t("recurring.hint")}
+                        leading={<Badge icon="recurring" />}
+                        onPress={() => navigation.navigate("Recurring")}
+                    />
+                    <ListRow
+                        title={t("settings.export")}
+                        hint={t("settings.exportHint")}
+                        leading={<Badge icon="download" />}
+                        onPress={() => run(exportLedger)}
+                    />
+                </Card>
+            </Section>
+            <Section title={t("settings.people")}>
+                <Card>
+                    <ListRow
+                        title={t("settings.names")}
+                        hint={`${names.A} · ${names.B}`}
+                        leading={<Badge icon="people" />}
+                        onPress={() => navigation.navigate("NamesSheet")}
+                    />
+                    <ListRow
+                        title={t("account.title")}
+                        hint={email ?? t("account.offerHint")}
+                        leading={<Badge icon="sync" />}
+                        onPress={() => navigation.navigate("Account")}
+                    />
+                </Card>
+            </Section>
+            <Section title={t("settings.device")}>
+                <Card>
+                    <View style={styles.choice}>
+                        <Choice
+                            label={t("settings.thisPhone")}
+                            options={personOptions(names)}
+                            value={useMeId()}
+                            onChange={(meId) => run(() => dispatch(setProfile({ meId })))}
+                        />
+                    </View>
+                    <PermissionSwitch feature="notifications" />
+                    <PermissionSwitch feature="location" />
+                </Card>
+            </Section>
+            <Section title={t("settings.privacy")}>
+                <Card padded>
+                    <Text kind="hint">{t("settings.privacyText")}</Text>
+                </Card>
+            </Section>
+        </Screen>
+    );
+};
+
+const styles = StyleSheet.create({ choice: { paddingHorizontal: GUTTER, paddingTop: 12 } });

@@ -1,0 +1,22 @@
+import { settlementStatus } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type { Settlement } from "@couple-expenses/types";
+import type React from "react";
+import { EmptyState } from "../../components/EmptyState";
+import { LongList } from "../../components/LongList";
+import { Screen } from "../../components/Screen";
+import { SettlementRow } from "../../components/SettlementRow";
+import { useLedger } from "../../hooks/store";
+
+const drawSettlement = (settlement: Settlement): React.ReactElement => <SettlementRow settlement={settlement} />;
+
+export const SettlementsScreen: React.FC = () => (
+    <Screen list title={t("settlements.title")}>
+        <LongList
+            items={settlementStatus(useLedger()).valid}
+            keyOf={({ id }) => id}
+            draw={drawSettlement}
+            empty={<EmptyState icon="settle" title={t("settlements.empty")} hint={t("settlements.emptyHint")} />}
+        />
+    </Screen>
+);

@@ -1,0 +1,62 @@
+import { categoryFor, type CategorySpending } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import type React from "react";
+import { StyleSheet, View } from "react-native";
+import { BarChart } from "react-native-gifted-charts";
+import { Row } from "../../components/Layout";
+import { Text } from "../../components/Text";
+import { useLedger } from "../../hooks/store";
+import { CATEGORY_COLORS, GUTTER, useColors } from "../../theme";
+import { BARE_CHART, ChartFrame, HEADROOM } from "./ChartFrame";
+
+/** More would not fit. The table beneath has them all. */
+const MOST_BARS = 10;
+const WIDEST_BAR = 44;
+
+export const CategoryChart: React.FC<{ categories: readonly CategorySpending[] }> = ({ categories }) => {
+    const ledger = useLedger();
+    const colors = useColors();
+    const shown = categories.slice(0, MOST_BARS);
+    const data = shown.map(({ categoryId, cents }) => ({
+        value: cents,
+        frontColor: categoryFor(ledger, categoryId)?.color ?? CATEGORY_COLORS.grey,
+    }));
+    return (
+        <View style={styles.chart}>
+            <ChartFrame>
+                {(width) => {
+                    const slot = width / shown.length;
+                    const barWidth = Math.min(WIDEST_BAR, 0.7 * slot);
+                    return (
+                        <BarChart
+                            {...BARE_CHART}
+                            data={data}
+                            width={width}
+                            maxValue={HEADROOM * (shown[0]?.cents ?? 1)}
+                            barWidth={barWidth}
+                            spacing={slot - barWidth}
+                            initialSpacing={(slot - barWidth) / 2}
+                            minHeight={2}
+                            barBorderTopLeftRadius={6}
+                            barBorderTopRightRadius={6}
+                            xAxisColor={colors.outlineVariant}
+                            disablePress
+                        />
+                    );
+                }}
+            </ChartFrame>
+            <Row gap={0} aria-hidden>
+                {shown.map(({ categoryId, percent }) => (
+                    <Text key={categoryId} kind="caption" maxFontSizeMultiplier={1.1} style={styles.label}>
+                        {t("stats.percent", { percent })}
+                    </Text>
+                ))}
+            </Row>
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    chart: { paddingHorizontal: GUTTER, paddingBottom: 8 },
+    label: { flex: 1, textAlign: "center" },
+});

@@ -1,0 +1,31 @@
+import { categoryFor, type CategorySpending, type Period } from "@couple-expenses/core";
+import { t } from "@couple-expenses/translations";
+import { useNavigation } from "@react-navigation/native";
+import type React from "react";
+import { CategoryBadge } from "../../components/Badge";
+import { ListRow } from "../../components/ListRow";
+import { useLedger } from "../../hooks/store";
+import { categoryName, money } from "../../wording";
+
+export const CategoryTable: React.FC<{ categories: readonly CategorySpending[]; period: Period }> = ({
+    categories,
+    period,
+}) => {
+    const navigation = useNavigation();
+    const ledger = useLedger();
+    return categories.map(({ categoryId, cents, percent }) => {
+        const title = categoryName(ledger, categoryId);
+        return (
+            <ListRow
+                key={categoryId}
+                title={title}
+                hint={t("stats.percent", { percent })}
+                figure={money.amount(cents)}
+                leading={<CategoryBadge category={categoryFor(ledger, categoryId)} />}
+                onPress={() =>
+                    navigation.navigate("Entries", { title, criteria: { ...period, categoryIds: [categoryId] } })
+                }
+            />
+        );
+    });
+};

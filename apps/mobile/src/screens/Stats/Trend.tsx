@@ -1,0 +1,95 @@
+import { monthOf, monthPeriod, spendingWithin, trendUpTo, type Month } from "@couple-expenses/core";
+import { longMonth, monthName, t } from "@couple-expenses/translations";
+import { useState } from "react";
+import type React from "react";
+import { StyleSheet, View } from "react-native";
+import { LineChart } from "react-native-gifted-charts";
+import { Card, Row, Section } from "../../components/Layout";
+import { ListRow } from "../../components/ListRow";
+import { Text } from "../../components/Text";
+import { Touchable } from "../../components/Touchable";
+import { useLedger, useToday } from "../../hooks/store";
+import { GUTTER, useColors } from "../../theme";
+import { money } from "../../wording";
+import { CategoryTable } from "./CategoryTable";
+import { BARE_CHART, ChartFrame, HEADROOM } from "./ChartFrame";
+
+const MonthFigures: React.FC<{ month: Month }> = ({ month }) => {
+    const period = monthPeriod(month);
+    const { totalCents, categories } = spendingWithin(useLedger(), period);
+    return (
+        <View testID="month-figures">
+            <ListRow
+                title={longMonth(month)}
+                figure={money.amount(totalCents)}
+                hint={totalCents === 0 ? t("stats.emptyMonth") : undefined}
+            />
+            <CategoryTable categories={categories} period={period} />
+        </View>
+    );
+};
+
+export const Trend: React.FC = () => {
+    const colors = useColors();
+    const trend = trendUpTo(useLedger(), monthOf(useToday()));
+    const [selected, setSelected] = useState<Month | null>(null);
+    const highest = Math.max(...trend.map(({ cents }) => cents));
+
+    return (
+        <Section title={t("stats.trend")}>
+            <Card>
+                <Row spread wrap style={styles.captions}>
+                    <Text kind="caption">{t("stats.trendHint")}</Text>
+                    {highest > 0 && <Text kind="caption">{t("stats.highest", { amount: money.amount(highest) })}</Text>}
+                </Row>
+                <View style={styles.chart}>
+                    <Row gap={0} style={[StyleSheet.absoluteFill, styles.columns]}>
+                        {trend.map(({ month, cents }) => (
+                            <Touchable
+                                key={month}
+                                aria-label={t("stats.monthTotal", {
+                                    month: longMonth(month),
+                                    amount: money.amount(cents),
+                                })}
+                                onPress={() => setSelected(month)}
+                                style={[
+                                    styles.column,
+                                    month === selected && { backgroundColor: colors.primaryContainer },
+                                ]}
+                            >
+                                <Text kind="caption" maxFontSizeMultiplier={1} style={styles.month}>
+                                    {monthName(month).slice(0, 3)}
+                                </Text>
+                            </Touchable>
+                        ))}
+                    </Row>
+                    <ChartFrame>
+                        {(width) => (
+                            <LineChart
+                                {...BARE_CHART}
+                                data={trend.map(({ cents }) => ({ value: cents }))}
+                                width={width}
+                                maxValue={HEADROOM * Math.max(highest, 1)}
+                                spacing={width / trend.length}
+                                initialSpacing={width / trend.length / 2}
+                                thickness={2}
+                                color={colors.primary}
+                                dataPointsColor={colors.primary}
+                                xAxisColor={colors.outlineVariant}
+                            />
+                        )}
+                    </ChartFrame>
+                </View>
+                {selected !== null && <MonthFigures month={selected} />}
+            </Card>
+        </Section>
+    );
+};
+
+const styles = StyleSheet.create({
+    captions: { padding: GUTTER, paddingBottom: 4 },
+    chart: { marginHorizontal: 8, marginBottom: 8, paddingBottom: 22 },
+    columns: { alignItems: "stretch" },
+    column: { flex: 1, alignItems: "center", justifyContent: "flex-end", paddingBottom: 4, borderRadius: 8 },
+    month: { fontSize: 10 },
+});
