@@ -2,3 +2,5 @@ export * from "./lib/memoryDevice";
 export * from "./lib/random";
 export * from "./lib/records";
 export * from "./lib/seededLedger";
+export * from "./lib/book";
+export * from "./lib/oracle";

@@ -84,14 +84,12 @@ export const nextDueFor = (ledger: Ledger, draft: Schedule & Pick<TemplateDraft,
     if (lastDue === undefined && draft.startDate !== stored.startDate) {
         return dueOnOrAfter(draft, draft.startDate);
     }
-    const keepsDates = (["frequency", "dayOfMonth", "startDate"] as const).every((key) => draft[key] === stored[key]);
-    if (keepsDates) {
+    const keepsPeriods = draft.frequency === stored.frequency && draft.startDate === stored.startDate;
+    if (keepsPeriods && draft.dayOfMonth === stored.dayOfMonth) {
         return stored.nextDue;
     }
-    return dueOnOrAfter(
-        draft,
-        laterDay(unserved, cycleAround(draft.frequency, earlierDay(stored.nextDue, today)).from)
-    );
+    const { from } = cycleAround(draft.frequency, keepsPeriods ? stored.nextDue : earlierDay(stored.nextDue, today));
+    return dueOnOrAfter(draft, laterDay(unserved, from));
 };
 
 export const planTemplate = (ledger: Ledger, draft: TemplateDraft, now: Timestamp, today: Day): TypedRecord[] => {

@@ -3,7 +3,7 @@ export interface MoneyFormat {
     groupingMark: string;
     amount(cents: number): string;
     signed(cents: number): string;
-    /** Short enough for a calendar cell or a chart's axis: exact under €100, then in whole euros, then in thousands. */
+    /** Short enough for a calendar cell: exact under €1,000, then in whole euros, then in thousands. */
     brief(cents: number): string;
     /** As the user would type it, to fill a field with. */
     editable(cents: number): string;
@@ -28,7 +28,7 @@ export const moneyFormat = (locale?: string): MoneyFormat => {
             if (cents >= 1_000_000) {
                 return whole.format(cents / 100_000).replace(/\d(?!.*\d)/, "$&k");
             }
-            return (cents < 10_000 && cents % 100 !== 0 ? exact : whole).format(cents / 100);
+            return (cents < 100_000 ? exact : whole).format(cents / 100);
         },
         editable: (cents) => `${Math.floor(cents / 100)}${decimalMark}${String(cents % 100).padStart(2, "0")}`,
     };

@@ -1,19 +1,10 @@
 import type { Thunk } from "../state";
-import type { LinkedAccount, Profile } from "../storage/profile";
+import type { Profile } from "../storage/profile";
 import { inTurn } from "../storage/turns";
-import { commit } from "../storage/writing";
+import { commitProfile } from "../storage/writing";
 
-export const editProfile =
-    (edit: (stored: Profile) => Profile): Thunk =>
-    async (dispatch) => {
-        await dispatch(inTurn(commit({ operation: "edit", changes: [], profile: edit })));
-    };
-
-export const setProfile = (fields: Partial<Profile>): Thunk => editProfile((stored) => ({ ...stored, ...fields }));
-
-export const withAccount =
-    (fields: Partial<LinkedAccount>) =>
-    (stored: Profile): Profile => ({ ...stored, account: stored.account && { ...stored.account, ...fields } });
+export const setProfile = (fields: Partial<Profile>): Thunk =>
+    inTurn(commitProfile((stored) => ({ ...stored, ...fields })));
 
 /** Resolves to whether it is on now: it stays off if the permission is denied. */
 export const switchLocation =

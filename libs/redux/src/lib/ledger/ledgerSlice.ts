@@ -24,9 +24,15 @@ export const shardsChanged = createAction<ShardUpdate>("ledger/shardsChanged");
 
 const EMPTY: LedgerState = { records: EMPTY_LEDGER, outbox: new Map(), damaged: [] };
 
+const withMarks = (outbox: Outbox, changed: Outbox): Outbox => {
+    const merged = new Map(outbox);
+    changed.forEach((marks, name) => (marks.size > 0 ? merged.set(name, marks) : merged.delete(name)));
+    return merged;
+};
+
 const updated = (state: LedgerState, { changes, outbox, damaged }: ShardUpdate): LedgerState => ({
     records: withRecords(state.records, changes),
-    outbox: new Map([...state.outbox, ...outbox].filter(([, marks]) => marks.size > 0)),
+    outbox: withMarks(state.outbox, outbox),
     damaged: damaged.length === 0 ? state.damaged : [...new Set([...state.damaged, ...damaged])],
 });
 

@@ -1,12 +1,13 @@
 import { allRecords } from "@couple-expenses/core";
 import { ApiFailure, type Backend, type Credentials } from "@couple-expenses/types";
-import { editProfile, setProfile, withAccount } from "../device/settings";
+
 import { selectAccount, selectLedger } from "../selectors";
 import type { Thunk } from "../state";
+import { withAccount } from "../storage/profile";
 import { inTurn } from "../storage/turns";
 import { commit } from "../storage/writing";
 import { syncNow } from "../sync/rounds";
-import { readToken } from "./token";
+import { endSession, readToken } from "./token";
 
 const DELETION_RETRY_DELAYS_MS = [500, 1500];
 
@@ -14,8 +15,7 @@ const DELETION_RETRY_DELAYS_MS = [500, 1500];
 export const leaveAccount = (): Thunk => async (dispatch, getState, context) => {
     const account = selectAccount(getState());
     const token = account && (await readToken(context.secrets, account));
-    await dispatch(editProfile(withAccount({ session: "ended" })));
-    await context.secrets.clear();
+    await dispatch(inTurn(endSession(withAccount({ session: "ended" }))));
     if (account && token) {
         context
             .connect(account.server)
@@ -68,6 +68,5 @@ export const destroyAccount =
         }
         const token = (await readToken(secrets, account)) ?? "";
         await removeWithRetries(connect(account.server), token, { email: account.email, password });
-        await dispatch(setProfile({ account: null }));
-        await secrets.clear();
+        await dispatch(inTurn(endSession((stored) => ({ ...stored, account: null }))));
     };

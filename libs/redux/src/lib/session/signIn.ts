@@ -1,12 +1,12 @@
 import { allRecords } from "@couple-expenses/core";
 import type { Credentials, PersonId, RecordPage } from "@couple-expenses/types";
-import { editProfile, withAccount } from "../device/settings";
+
 import { selectAccount, selectLedger } from "../selectors";
 import type { Thunk } from "../state";
-import type { LinkedAccount } from "../storage/profile";
+import { withAccount, type LinkedAccount } from "../storage/profile";
 import { replaceLedger } from "../storage/replacing";
 import { inTurn } from "../storage/turns";
-import { commit } from "../storage/writing";
+import { commit, commitProfile } from "../storage/writing";
 import { fetchPages } from "../sync/pull";
 import { syncNow } from "../sync/rounds";
 import { connectionChanged } from "../sync/syncSlice";
@@ -19,12 +19,17 @@ export interface Candidate {
     isEmpty: boolean;
 }
 
+/** Stores the token and runs `link`, which ties the ledger to the account, in one turn. */
 const activate =
     ({ account, token }: Omit<Candidate, "isEmpty">, link: Thunk<Promise<unknown>>): Thunk =>
     async (dispatch, _getState, { secrets }) => {
-        await storeToken(secrets, account, token);
-        dispatch(connectionChanged("unknown"));
-        await dispatch(link);
+        await dispatch(
+            inTurn(async () => {
+                await storeToken(secrets, account, token);
+                dispatch(connectionChanged("unknown"));
+                await dispatch(link);
+            })
+        );
         void dispatch(syncNow());
     };
 
@@ -46,7 +51,7 @@ export const enterAccount =
             session: "active",
         };
         if (selectAccount(getState())?.id === accountId) {
-            await dispatch(activate({ account, token }, editProfile(withAccount({ server, session: "active" }))));
+            await dispatch(activate({ account, token }, commitProfile(withAccount({ server, session: "active" }))));
             return null;
         }
         return { account, token, isEmpty: await dispatch(isAccountEmpty(server, token)) };
@@ -60,10 +65,10 @@ export const uploadLocalData =
         if (!(await dispatch(isAccountEmpty(account.server, token)))) {
             return false;
         }
-        const queueAll = inTurn(() => {
+        const queueAll = (): Promise<unknown> => {
             const changes = allRecords(selectLedger(getState()));
             return dispatch(commit({ operation: "requeue", changes, profile: (stored) => ({ ...stored, account }) }));
-        });
+        };
         await dispatch(activate(candidate, queueAll));
         return true;
     };
@@ -76,7 +81,7 @@ export const downloadAccount =
         );
 
 export const adoptDownload = (candidate: Candidate, { records, cursor }: RecordPage, meId: PersonId): Thunk =>
-    activate(candidate, inTurn(replaceLedger(records, { meId, account: { ...candidate.account, cursor } })));
+    activate(candidate, replaceLedger(records, { meId, account: { ...candidate.account, cursor } }));
 
 export const abandonCandidate =
     ({ account, token }: Candidate): Thunk =>

@@ -1,5 +1,7 @@
 import type { SecretStore } from "@couple-expenses/types";
-import type { LinkedAccount } from "../storage/profile";
+import type { Thunk } from "../state";
+import type { LinkedAccount, Profile } from "../storage/profile";
+import { commitProfile } from "../storage/writing";
 
 type Owner = Pick<LinkedAccount, "id" | "server">;
 
@@ -13,3 +15,11 @@ export const readToken = async (secrets: SecretStore, owner: Owner): Promise<str
     const secret = await secrets.read();
     return secret?.startsWith(labelOf(owner)) ? secret.slice(labelOf(owner).length) : null;
 };
+
+/** It must run in its turn, or it could clear the token of a sign-in that comes right after. */
+export const endSession =
+    (profile: (stored: Profile) => Profile): Thunk =>
+    async (dispatch, _getState, { secrets }) => {
+        await dispatch(commitProfile(profile));
+        await secrets.clear();
+    };

@@ -68,3 +68,7 @@ export const FRESH_PROFILE: Omit<Profile, "ledgerId" | "meId"> = {
     lastFlagPass: null,
     account: null,
 };
+
+export const withAccount =
+    (fields: Partial<LinkedAccount>) =>
+    (stored: Profile): Profile => ({ ...stored, account: stored.account && { ...stored.account, ...fields } });

@@ -98,3 +98,10 @@ export const commit =
         }
         return added;
     };
+
+/** It too must run in its turn. */
+export const commitProfile =
+    (profile: (stored: Profile) => Profile): Thunk =>
+    async (dispatch) => {
+        await dispatch(commit({ operation: "edit", changes: [], profile }));
+    };

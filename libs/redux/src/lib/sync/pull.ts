@@ -1,7 +1,8 @@
 import type { Backend, Expense, RecordPage, TypedRecord } from "@couple-expenses/types";
-import { withAccount } from "../device/settings";
+
 import { selectAccount, selectProfile } from "../selectors";
 import type { Thunk } from "../state";
+import { withAccount } from "../storage/profile";
 import { commitAnswer, type Link } from "./link";
 import { downloadProgressed } from "./syncSlice";
 

@@ -1,22 +1,22 @@
 import { ApiFailure, refusal } from "@couple-expenses/types";
-import { editProfile, withAccount } from "../device/settings";
+
 import { selectAccount, selectIsSignedIn, selectProfile } from "../selectors";
-import { readToken } from "../session/token";
+import { endSession, readToken } from "../session/token";
 import type { Thunk } from "../state";
+import { withAccount } from "../storage/profile";
+import { inTurn } from "../storage/turns";
 import { pullChanges } from "./pull";
 import { pushQueue } from "./push";
 import { connectionChanged, roundSucceeded } from "./syncSlice";
 
 /** Unless the user has signed out, or in again, since `token` was refused. The queue is kept. */
-const expireSession =
-    (token: string | null): Thunk =>
-    async (dispatch, getState, { secrets }) => {
+const expireSession = (token: string | null): Thunk =>
+    inTurn(async (dispatch, getState, { secrets }) => {
         const account = selectAccount(getState());
         if (account?.session === "active" && (await readToken(secrets, account)) === token) {
-            await dispatch(editProfile(withAccount({ session: "expired" })));
-            await secrets.clear();
+            await dispatch(endSession(withAccount({ session: "expired" })));
         }
-    };
+    });
 
 const runRound = (): Thunk<Promise<boolean>> => async (dispatch, getState, context) => {
     const profile = selectProfile(getState());

@@ -24,7 +24,7 @@ export const entries = {
         suggested: "suggested",
         weak: "weak suggestion: used once",
         split: "Split",
-        categorySplit: "{{ratio}} as usual",
+        categorySplit: "Usual {{ratio}}",
         only: "Only {{name}}",
         customSplit: "Custom",
         saveLocation: "Save location",

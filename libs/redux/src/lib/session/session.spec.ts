@@ -1,0 +1,96 @@
+import { aDraft } from "@couple-expenses/testing";
+import { expect, it } from "vitest";
+import {
+    adoptDownload,
+    destroyAccount,
+    downloadAccount,
+    leaveAccount,
+    saveExpense,
+    switchLocation,
+    switchNotifications,
+    uploadLocalData,
+} from "../../index";
+import { CREDENTIALS, syncAll, syncedCouple, TestPhone } from "../../test/phones";
+
+const OTHER = { email: "other@example.org", password: "another password" };
+
+it("keeps the token out of the ledger's storage", async () => {
+    const { alex } = await syncedCouple();
+    expect(await alex.device.secrets.read()).toContain("token-");
+    expect([...alex.device.storage.values.values()].join()).not.toContain("token-");
+});
+
+it("never merges: a filled account cannot be uploaded to, only taken", async () => {
+    const { backend, alex } = await syncedCouple();
+    await alex.run(saveExpense(aDraft()));
+    await alex.sync();
+    const third = await new TestPhone(backend).onboard();
+    await third.run(saveExpense(aDraft({ amountCents: 2 })));
+    const candidate = await third.enter("signIn");
+    expect([candidate.isEmpty, await third.run(uploadLocalData(candidate)), third.cents]).toEqual([false, false, 1]);
+
+    backend.switches.pageSize = 2;
+    await third.run(adoptDownload(candidate, await third.run(downloadAccount(candidate)), "B"));
+    await syncAll(third, alex);
+    expect([(await third.restart()).cents, alex.cents]).toEqual([2000, 2000]);
+});
+
+it("resumes after a sign-out, with what was entered meanwhile", async () => {
+    const { alex, sam } = await syncedCouple();
+    await alex.run(leaveAccount());
+    await alex.run(saveExpense(aDraft()));
+    expect([alex.status, await alex.sync(), await alex.enter("signIn")]).toEqual(["local", false, null]);
+    await syncAll(alex, sam);
+    expect(sam.cents).toBe(2000);
+});
+
+it("resumes a first upload that broke off", async () => {
+    const { backend } = await syncedCouple();
+    const phone = await new TestPhone(backend).onboard();
+    await phone.run(saveExpense(aDraft()));
+    backend.switches.fail = (route) => (route === "put" ? 401 : null);
+    await phone.run(uploadLocalData(await phone.enter("signUp", OTHER)));
+    await phone.sync();
+    backend.switches.fail = () => null;
+    expect(await (await phone.restart()).enter("signIn", OTHER)).toBeNull();
+    await phone.sync();
+    expect([phone.status, phone.cents]).toEqual(["synced", 2000]);
+});
+
+it("keeps both phones' data when the account is deleted, and either can start another", async () => {
+    const { backend, alex, sam } = await syncedCouple();
+    await alex.run(saveExpense(aDraft()));
+    await syncAll(alex, sam);
+    await expect(alex.run(destroyAccount("wrong password"))).rejects.toMatchObject({ status: 403 });
+    await alex.run(destroyAccount(CREDENTIALS.password));
+    await sam.sync();
+    expect([alex.status, alex.cents, sam.status, sam.cents]).toEqual(["local", 2000, "expired", 2000]);
+
+    const candidate = await sam.enter("signUp");
+    await sam.run(uploadLocalData(candidate));
+    await sam.sync();
+    expect((await backend.pull(candidate.token, null)).records).toHaveLength(8);
+});
+
+it("retries a deletion, knows one whose answer was lost, and gives up in the end", async () => {
+    const { backend, alex } = await syncedCouple();
+    let attempts = 0;
+    backend.switches.fail = (route) => (route === "removeAccount" && ++attempts ? 500 : null);
+    await expect(alex.run(destroyAccount(CREDENTIALS.password))).rejects.toMatchObject({ status: 500 });
+    expect([attempts, alex.status]).toEqual([3, "synced"]);
+
+    const faults = ["lostAnswer"];
+    backend.switches.fail = () => faults.pop() ?? null;
+    await alex.run(destroyAccount(CREDENTIALS.password));
+    expect(alex.status).toBe("local");
+});
+
+it("leaves location and notifications off at first, and if the permission is denied", async () => {
+    const phone = await new TestPhone().onboard();
+    phone.device.locator.requestPermission = async () => false;
+    phone.device.push.register = async () => null;
+    const off = { locationEnabled: false, notificationsEnabled: false, pushToken: null };
+    expect(phone.state.device.profile).toMatchObject(off);
+    expect([await phone.run(switchLocation(true)), await phone.run(switchNotifications(true))]).toEqual([false, false]);
+    expect(phone.state.device.profile).toMatchObject(off);
+});

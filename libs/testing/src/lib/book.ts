@@ -1,0 +1,87 @@
+import {
+    addDays,
+    balanceOf,
+    explainBalance,
+    findEntry,
+    ledgerOf,
+    planDeleted,
+    planExpense,
+    planSettling,
+    planTransfer,
+    withRecords,
+    type ExpenseDraft,
+    type Ledger,
+    type TransferDraft,
+} from "@couple-expenses/core";
+import type { Day, Timestamp, TypedRecord } from "@couple-expenses/types";
+import type { Random } from "./random";
+import { aDraft, couple, GROCERIES, LEISURE, nextId, RENT } from "./records";
+
+/** A ledger that is written in through the rules alone, with no store. */
+export class Book {
+    ledger: Ledger = ledgerOf(couple());
+    today: Day = "2027-06-05";
+    private ticks = 0;
+
+    get now(): Timestamp {
+        return new Date(Date.parse(this.today) + ++this.ticks).toISOString();
+    }
+
+    get cents(): number {
+        return balanceOf(this.ledger).balanceCents;
+    }
+
+    write(changes: readonly TypedRecord[]): void {
+        this.ledger = withRecords(this.ledger, changes);
+    }
+
+    spend(fields: Partial<ExpenseDraft> = {}): ExpenseDraft {
+        const draft = aDraft(fields);
+        this.write(planExpense(this.ledger, draft, { meId: "A", now: this.now }));
+        return draft;
+    }
+
+    transfer(fields: Partial<TransferDraft>): TransferDraft {
+        const draft: TransferDraft = {
+            id: nextId(),
+            fromId: "B",
+            amountCents: 2000,
+            date: this.today,
+            note: "",
+            ...fields,
+        };
+        this.write(planTransfer(this.ledger, draft, this.now));
+        return draft;
+    }
+
+    remove(id: string): void {
+        const entry = findEntry(this.ledger, id);
+        this.write(entry ? planDeleted(this.ledger, entry, true) : []);
+    }
+
+    settle(asOfDate = this.today): TypedRecord[] {
+        const expectedCents = explainBalance(this.ledger, asOfDate).totalCents;
+        const request = { settlementId: nextId(), transferId: nextId(), asOfDate, expectedCents };
+        const changes = planSettling(this.ledger, request, this.now, this.today);
+        this.write(changes);
+        return changes;
+    }
+
+    /** Adds, edits or deletes one entry dated from `earliest` on. `ids` are those that may be touched; it adds to them. */
+    changeAtRandom(random: Random, ids: Record<"expenses" | "transfers", string[]>, earliest: Day): void {
+        const type = random.chance(0.8) ? "expenses" : "transfers";
+        const isNew = ids[type].length === 0 || random.chance(0.6);
+        const id = isNew ? random.id() : random.pick(ids[type]);
+        const fields = { id, amountCents: random.int(1, 9999), date: addDays(earliest, random.int(0, 70)) };
+        const person = random.pick(["A", "B"] as const);
+        ids[type].push(id);
+        if (!isNew && random.chance(0.3)) {
+            this.remove(id);
+        } else if (type === "transfers") {
+            this.transfer({ ...fields, fromId: person });
+        } else {
+            const ownShareA = random.pick([null, 0, 100, random.int(0, 100)]);
+            this.spend({ ...fields, payerId: person, ownShareA, categoryId: random.pick([GROCERIES, RENT, LEISURE]) });
+        }
+    }
+}

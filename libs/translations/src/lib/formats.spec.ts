@@ -1,0 +1,36 @@
+import { expect, it } from "vitest";
+import { longDay, shortDay } from "./dates";
+import { moneyFormat } from "./money";
+import { t } from "./translate";
+
+it.each([
+    ["en-US", "€1,498.50", ",", "1498.50"],
+    ["de-DE", "1.498,50\u00a0€", ".", "1498,50"],
+    ["fr-FR", "1\u202f498,50\u00a0€", "\u202f", "1498,50"],
+])("writes money as %s does", (locale, amount, groupingMark, editable) => {
+    const money = moneyFormat(locale);
+    expect([money.amount(149_850), money.groupingMark, money.editable(149_850)]).toEqual([
+        amount,
+        groupingMark,
+        editable,
+    ]);
+});
+
+it("shortens only what would not fit a calendar cell", () => {
+    expect([99_999, 118_049, 100_000_000].map(moneyFormat("en-US").brief)).toEqual(["€999.99", "€1,180", "€1,000k"]);
+});
+
+it("leaves out the year only if it is this one", () => {
+    expect([longDay("2027-03-10", "2027-12-31"), longDay("2026-03-10", "2027-01-01"), shortDay("2027-09-01")]).toEqual([
+        "10 March",
+        "10 March 2026",
+        "1 Sep 2027",
+    ]);
+});
+
+it.each(["<b>Tom & Jo</b>", "$t(appName)", "$& $1", "{{amount}}", "{{creditor}}"])(
+    "keeps the name %j as text",
+    (debtor) => {
+        expect(t("balance.owes", { debtor, creditor: "Sam", amount: "€1.00" })).toBe(`${debtor} owes Sam €1.00`);
+    }
+);
