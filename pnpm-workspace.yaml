@@ -6,6 +6,9 @@ packages:
 
 engineStrict: true
 
+# The tests of libs/core use libs/testing, which is built on it.
+ignoreWorkspaceCycles: true
+
 onlyBuiltDependencies:
     - better-sqlite3
     - esbuild

@@ -2,14 +2,14 @@
 /* global BUILD */
 const { version, paths } = BUILD;
 
+const dropOlder = (names) => Promise.all(names.filter((name) => name !== version).map((name) => caches.delete(name)));
+
 self.addEventListener("install", (event) => {
     event.waitUntil(caches.open(version).then((cache) => cache.addAll(paths)));
     self.skipWaiting();
 });
 
 self.addEventListener("activate", (event) => {
-    const dropOlder = (names) =>
-        Promise.all(names.filter((name) => name !== version).map((name) => caches.delete(name)));
     event.waitUntil(caches.keys().then(dropOlder));
 });
 

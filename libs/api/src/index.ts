@@ -1,2 +1,3 @@
+export * from "./lib/batches";
 export * from "./lib/httpBackend";
 export * from "./lib/serverAddress";

@@ -1,8 +1,8 @@
 import { PERSON_IDS, type Names } from "@couple-expenses/core";
 import type { Category, PersonId } from "@couple-expenses/types";
 import type React from "react";
-import { StyleSheet, View } from "react-native";
-import { personTint, useColors, type Tint } from "../theme";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { personTint, TOUCH_TARGET, useColors, type Tint } from "../theme";
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
 import { Text } from "./Text";
@@ -61,9 +61,7 @@ export const Chip: React.FC<ChipProps> = ({ label, dot, personId, role, selected
     );
 };
 
-export const Chips: React.FC<React.ComponentProps<typeof Row>> = (props) => (
-    <Row wrap gap={0} style={styles.chips} {...props} />
-);
+export const Chips: React.FC<ViewProps> = (props) => <View style={styles.chips} {...props} />;
 
 export interface ChoiceProps<Value> {
     label: string;
@@ -114,8 +112,8 @@ export const Choice = <Value extends string>({
 };
 
 const styles = StyleSheet.create({
-    chips: { columnGap: 8 },
-    target: { maxWidth: "100%", paddingVertical: 4 },
-    chip: { minHeight: 38, paddingHorizontal: 12, borderWidth: 1, borderRadius: 10 },
+    chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+    target: { minWidth: TOUCH_TARGET, maxWidth: "100%", paddingVertical: 4 },
+    chip: { minHeight: 38, justifyContent: "center", paddingHorizontal: 10, borderWidth: 1, borderRadius: 10 },
     dot: { width: 10, height: 10, marginHorizontal: 2, borderRadius: 5 },
 });

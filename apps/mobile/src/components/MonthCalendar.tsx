@@ -39,11 +39,7 @@ const Cell: React.FC<{ date?: { dateString: Day; day: number } }> = ({ date }) =
     const color = isSelected ? colors.onPrimary : undefined;
     return (
         <Touchable
-            aria-label={
-                cents === undefined
-                    ? longDay(day)
-                    : t("calendar.dayWithTotal", { day: longDay(day), amount: money.amount(cents) })
-            }
+            aria-label={cents === undefined ? longDay(day) : undefined}
             disabled={day < allowed.from || day > allowed.to}
             onPress={() => onSelect(day)}
             style={[
@@ -63,7 +59,7 @@ const Cell: React.FC<{ date?: { dateString: Day; day: number } }> = ({ date }) =
                     color={color ?? colors.primary}
                     style={styles.total}
                 >
-                    {cents === undefined ? " " : money.brief(cents)}
+                    {cents === undefined ? "\u00a0" : money.brief(cents)}
                 </Text>
             )}
         </Touchable>

@@ -7,7 +7,7 @@ import { useNames, useToday } from "../hooks/store";
 import { useColors } from "../theme";
 import { paidSentence } from "../wording";
 import { Badge } from "./Badge";
-import { ListRow } from "./ListRow";
+import { LinkRow } from "./ListRow";
 
 interface Props {
     settlement: Settlement;
@@ -19,7 +19,7 @@ export const SettlementRow: React.FC<Props> = ({ settlement, asDivider }) => {
     const colors = useColors();
     return (
         <View style={asDivider && { backgroundColor: colors.primaryContainer }}>
-            <ListRow
+            <LinkRow
                 title={t("settlements.upTo", { day: longDay(settlement.asOfDate, useToday()) })}
                 hint={paidSentence(useNames(), settlement.balanceCentsBefore)}
                 leading={<Badge icon="settle" />}

@@ -42,7 +42,7 @@ export const Text: React.FC<Props> = ({ kind = "body", color, figure, style, ...
 };
 
 const styles = StyleSheet.create({
-    text: { letterSpacing: 0, flexShrink: 1 },
+    text: { letterSpacing: 0, flexShrink: 1, minWidth: 0 },
     heading: { fontWeight: "700" },
     figure: { flexShrink: 0, fontVariant: ["tabular-nums"] },
 });

@@ -30,7 +30,7 @@ export const WhichOne: React.FC<Props> = ({ names, onChoose, onCancel }) => {
             {PERSON_IDS.map((id) => (
                 <Touchable
                     key={id}
-                    aria-label={names[id]}
+
                     disabled={busy}
                     onPress={() => run(() => onChoose(id))}
                     style={[styles.person, { backgroundColor: personTint(colors, id).fill }]}

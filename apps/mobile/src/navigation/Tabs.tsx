@@ -2,10 +2,11 @@ import { t } from "@couple-expenses/translations";
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from "@react-navigation/bottom-tabs";
 import type React from "react";
 import { useWindowDimensions } from "react-native";
+import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../components/Icon";
 import { HomeScreen } from "../screens/Home/HomeScreen";
-import { useColors } from "../theme";
+
 import { deferred } from "./deferred";
 import type { TabRoutes } from "./routes";
 
@@ -20,7 +21,7 @@ const tab = (title: string, icon: IconName): BottomTabNavigationOptions => ({
 });
 
 export const Tabs: React.FC = () => {
-    const colors = useColors();
+    const { colors, fonts } = useTheme();
     const height = 44 + 18 * useWindowDimensions().fontScale + useSafeAreaInsets().bottom;
     return (
         <Navigator
@@ -28,7 +29,7 @@ export const Tabs: React.FC = () => {
                 headerShown: false,
                 tabBarInactiveTintColor: colors.onSurfaceVariant,
                 tabBarLabelPosition: "below-icon",
-                tabBarLabelStyle: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
+                tabBarLabelStyle: fonts.labelMedium,
                 tabBarStyle: { height, paddingTop: 2 },
             }}
         >

@@ -1,41 +1,11 @@
-import { t } from "@couple-expenses/translations";
-import { createElement, useEffect, useState } from "react";
-import type React from "react";
-import { Button } from "../components/Button";
-import { EmptyState } from "../components/EmptyState";
-import { Screen } from "../components/Screen";
+import * as allScreens from "../screens";
 
-// On the web, every screen but Home is in a second script. It is one script because Metro would move what several
-// share into the first. React.lazy is not used, as it holds a screen back for 300 ms once it has suspended.
+// A phone has every screen in its one bundle. See the web twin.
 
-type Screens = typeof import("../screens");
+type Screens = typeof allScreens;
 
-let screens: Screens | undefined;
+const screens: Screens = allScreens;
 
-export const loadScreens = async (): Promise<Screens> => (screens ??= await import("../screens"));
+export const loadScreens = async (): Promise<Screens> => screens;
 
-export const deferred = <Name extends keyof Screens>(name: Name): Screens[Name] => {
-    const Deferred: React.FC<object> = (props) => {
-        const [outcome, setOutcome] = useState(screens === undefined ? "loading" : "loaded");
-        useEffect(() => {
-            if (outcome === "loading") {
-                loadScreens().then(
-                    () => setOutcome("loaded"),
-                    () => setOutcome("failed")
-                );
-            }
-        }, [outcome]);
-
-        if (screens !== undefined) {
-            return createElement(screens[name] as React.FC<object>, props);
-        }
-        return outcome === "failed" ? (
-            <Screen title={t("appName")}>
-                <EmptyState icon="offline" title={t("startup.screen")}>
-                    <Button label={t("action.retry")} onPress={() => setOutcome("loading")} />
-                </EmptyState>
-            </Screen>
-        ) : null;
-    };
-    return Deferred as Screens[Name];
-};
+export const deferred = <Name extends keyof Screens>(name: Name): Screens[Name] => screens[name];

@@ -17,7 +17,7 @@ export interface Balance {
     settlement: Settlement | null;
 }
 
-const pageSum = memoByRef(({ entries }: MonthPage): number => sumOf(entries, effectOf));
+const pageSum = memoByRef(({ entries }: MonthPage): number => entries.reduce((sum, entry) => sum + effectOf(entry), 0));
 
 /** An entry's effect, or 0 for the second of two equal payments that are in question. */
 export const countedEffect = (ledger: Ledger, entry: Entry): number =>

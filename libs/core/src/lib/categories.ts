@@ -47,9 +47,11 @@ const resolved = memoByRef((table: Table<Category>): ReadonlyMap<string, Categor
 });
 
 /** The category that stands for this id after merges. Undefined if it has not arrived yet. */
-export const categoryFor = (ledger: Ledger, id: string): Category | undefined => resolved(ledger.categories).get(id);
+export const categoryFor = (ledger: Pick<Ledger, "categories">, id: string): Category | undefined =>
+    resolved(ledger.categories).get(id);
 
-export const categoryIdFor = (ledger: Ledger, id: string): string => categoryFor(ledger, id)?.id ?? id;
+export const categoryIdFor = (ledger: Pick<Ledger, "categories">, id: string): string =>
+    categoryFor(ledger, id)?.id ?? id;
 
 /** Whether any live expense or template belongs to it, directly or through a merge. */
 export const isCategoryInUse = (ledger: Ledger, id: string): boolean => {

@@ -1,11 +1,11 @@
-import type { DuplicateFlag, Entry, Expense, Transfer, TypedRecord } from "@couple-expenses/types";
+import type { Category, DuplicateFlag, Entry, Expense, Transfer, TypedRecord } from "@couple-expenses/types";
 import { categoryIdFor } from "./categories";
 import { getOrAdd } from "./collections";
 import { EPOCH } from "./conflicts";
 import { around, dayNumber } from "./days";
 import { flagIdFor } from "./ids";
 import { entriesWithin, newestFirst, type Ledger, type MonthPage } from "./ledger";
-import { memoByRef } from "./memo";
+import { memoByRef, memoByRefs } from "./memo";
 import { isExpense } from "./money";
 import { pageInstances } from "./recurring";
 import { cycleAround, dueDateOf } from "./schedule";
@@ -20,7 +20,7 @@ export interface FlaggedPair {
     expenses: [Expense, Expense];
 }
 
-const isSamePurchase = (ledger: Ledger, first: Expense, second: Expense): boolean =>
+const isSamePurchase = (ledger: Pick<Ledger, "categories">, first: Expense, second: Expense): boolean =>
     first.amountCents === second.amountCents &&
     ((first.merchantId !== null && first.merchantId === second.merchantId) ||
         categoryIdFor(ledger, first.categoryId) === categoryIdFor(ledger, second.categoryId));
@@ -59,7 +59,8 @@ const byAmount = memoByRef(({ entries }: MonthPage): ReadonlyMap<number, readonl
 
 type Pair = [Expense, Expense];
 
-const pairsFrom = (ledger: Ledger, page: MonthPage, older: MonthPage | undefined): Pair[] => {
+/** Pairs whose later expense is on this page. The other may be on the page before. */
+const pairsFrom = memoByRefs((page: MonthPage, older: MonthPage | undefined, categories: Table<Category>): Pair[] => {
     const pairs: Pair[] = [];
     byAmount(page).forEach((own, amountCents) => {
         const candidates = own.concat((older && byAmount(older).get(amountCents)) ?? []);
@@ -69,17 +70,14 @@ const pairsFrom = (ledger: Ledger, page: MonthPage, older: MonthPage | undefined
                 if (daysApart(expense, other) > WINDOW_DAYS) {
                     break;
                 }
-                if (isSamePurchase(ledger, expense, other)) {
+                if (isSamePurchase({ categories }, expense, other)) {
                     pairs.push([expense, other]);
                 }
             }
         });
     });
     return pairs;
-};
-
-const lookalikePairs = (ledger: Ledger): Pair[] =>
-    ledger.months.flatMap((page, index) => pairsFrom(ledger, page, ledger.months[index + 1]));
+});
 
 const doubledInstances = (ledger: Ledger): Pair[] => {
     const seen = new Map<string | null, Expense>();
@@ -96,19 +94,24 @@ const flaggedKeys = memoByRef(
         new Set(allRows(table).map(({ expenseId1, expenseId2 }) => expenseId1 + expenseId2))
 );
 
-/** A flag for each suspect pair that has none. Dated at the epoch, it cannot undo the other phone's dismissal. */
-export const planFlags = (ledger: Ledger): TypedRecord[] => {
-    const known = flaggedKeys(ledger.duplicateFlags);
-    return [...lookalikePairs(ledger), ...doubledInstances(ledger)].flatMap(([first, second]): TypedRecord[] => {
+const missingFlags = memoByRefs((pairs: readonly Pair[], flags: Table<DuplicateFlag>): TypedRecord[] =>
+    pairs.flatMap(([first, second]): TypedRecord[] => {
         const [expenseId1, expenseId2] = first.id < second.id ? [first.id, second.id] : [second.id, first.id];
-        if (known.has(expenseId1 + expenseId2)) {
+        if (flaggedKeys(flags).has(expenseId1 + expenseId2)) {
             return [];
         }
         const id = flagIdFor(expenseId1, expenseId2);
         const record = { id, expenseId1, expenseId2, dismissed: false, updatedAt: EPOCH, deleted: false };
         return [{ type: "duplicateFlags", record }];
-    });
-};
+    })
+);
+
+/** A flag for each suspect pair that has none. Dated at the epoch, it cannot undo the other phone's dismissal. */
+export const planFlags = (ledger: Ledger): TypedRecord[] =>
+    ledger.months
+        .map((page, index) => pairsFrom(page, ledger.months[index + 1], ledger.categories))
+        .concat([doubledInstances(ledger)])
+        .flatMap((pairs) => missingFlags(pairs, ledger.duplicateFlags));
 
 const isStillSuspect = (ledger: Ledger, first: Expense, second: Expense): boolean =>
     !first.deleted &&

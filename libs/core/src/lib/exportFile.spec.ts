@@ -32,9 +32,9 @@ it("gives the same records after a restore, unknown fields included", async () =
 });
 
 it("fills in the fields that may be absent", async () => {
-    const optional = ["deleted", "mergedInto", "ownSplit", "settlementId", "saw"];
+    const optional = new Set(["deleted", "mergedInto", "ownSplit", "settlementId", "saw"]);
     const { records } = await read(
-        JSON.stringify(JSON.parse(text), (key, value) => (optional.includes(key) ? undefined : value))
+        JSON.stringify(JSON.parse(text), (key, value) => (optional.has(key) ? undefined : value))
     );
     expect(records.find(({ type }) => type === "expenses").record).toMatchObject({ deleted: false, ownSplit: false });
     expect(records.find(({ type }) => type === "transfers").record).not.toHaveProperty("saw");

@@ -11,15 +11,15 @@ export const memoByRef = <Key extends object, Value>(compute: (key: Key) => Valu
     };
 };
 
-/** The same for two arguments. Only the latest second argument is remembered for each first. */
-export const memoByRefs = <Key extends object, Other, Value>(
-    compute: (key: Key, other: Other) => Value
-): ((key: Key, other: Other) => Value) => {
-    const cache = new WeakMap<Key, { other: Other; value: Value }>();
-    return (key, other) => {
+/** The same for several arguments. For each first one, only the latest set of the others is remembered. */
+export const memoByRefs = <Key extends object, Others extends unknown[], Value>(
+    compute: (key: Key, ...others: Others) => Value
+): ((key: Key, ...others: Others) => Value) => {
+    const cache = new WeakMap<Key, { others: Others; value: Value }>();
+    return (key, ...others) => {
         let hit = cache.get(key);
-        if (hit === undefined || hit.other !== other) {
-            hit = { other, value: compute(key, other) };
+        if (hit === undefined || hit.others.some((other, index) => other !== others[index])) {
+            hit = { others, value: compute(key, ...others) };
             cache.set(key, hit);
         }
         return hit.value;

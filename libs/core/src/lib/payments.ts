@@ -27,36 +27,53 @@ interface Placed {
     created: number;
 }
 
-const place = memoByRef((transfer: Transfer): Placed => ({
+const place = (transfer: Transfer): Placed => ({
     transfer,
     dated: dayNumber(transfer.date),
     created: dayNumber(transfer.createdAt),
-}));
+});
 
-const nearOn = (axis: "dated" | "created", first: Placed, second: Placed): boolean =>
-    Math.abs(first[axis] - second[axis]) <= NEARBY_DAYS;
+const isDatedNear = (first: Placed, second: Placed): boolean => Math.abs(first.dated - second.dated) <= NEARBY_DAYS;
+
+const isCreatedNear = (first: Placed, second: Placed): boolean =>
+    Math.abs(first.created - second.created) <= NEARBY_DAYS;
 
 const hasSeen = (witness: Transfer, other: Transfer): boolean => witness.saw?.[other.id] === effectOf(other);
 
 const byCreation = (first: Transfer, second: Transfer): number =>
     compareText(first.createdAt, second.createdAt) || compareText(first.id, second.id);
 
+/** Visits each pair that is near, given a list in which whatever is near a transfer lies right beside it. */
+const eachNearPair = (
+    sorted: readonly Placed[],
+    isNear: typeof isDatedNear,
+    visit: (first: Placed, second: Placed) => void
+): void =>
+    sorted.forEach((first, index) => {
+        for (let next = index + 1, second; (second = sorted[next]) && isNear(first, second); next++) {
+            visit(first, second);
+        }
+    });
+
 /** Each pair in order of creation. */
 const unseenPairs = (transfers: readonly Transfer[]): [Transfer, Transfer][] => {
     const placed = transfers.filter(({ saw }) => saw !== undefined).map(place);
     const pairs: [Transfer, Transfer][] = [];
-    for (const axis of ["dated", "created"] as const) {
-        placed.sort((first, second) => first[axis] - second[axis]);
-        placed.forEach((first, index) => {
-            for (let next = index + 1, second; (second = placed[next]) && nearOn(axis, first, second); next++) {
-                const [one, other] = [first.transfer, second.transfer];
-                const alreadyLookedAt = axis === "created" && nearOn("dated", first, second);
-                if (!alreadyLookedAt && !hasSeen(other, one) && !hasSeen(one, other)) {
-                    pairs.push(byCreation(one, other) < 0 ? [one, other] : [other, one]);
-                }
-            }
-        });
-    }
+    const check = ({ transfer: one }: Placed, { transfer: other }: Placed): void => {
+        if (!hasSeen(other, one) && !hasSeen(one, other)) {
+            pairs.push(byCreation(one, other) < 0 ? [one, other] : [other, one]);
+        }
+    };
+    eachNearPair(
+        placed.sort((first, second) => first.dated - second.dated),
+        isDatedNear,
+        check
+    );
+    eachNearPair(
+        placed.sort((first, second) => first.created - second.created),
+        isCreatedNear,
+        (first, second) => isDatedNear(first, second) || check(first, second)
+    );
     return pairs.sort((first, second) => byCreation(first[0], second[0]) || byCreation(first[1], second[1]));
 };
 
@@ -87,7 +104,7 @@ export const witness = (transfer: Transfer, others: readonly Transfer[], unresol
         (other) =>
             other.id !== transfer.id &&
             !unresolved.has(other.id) &&
-            (nearOn("dated", own, place(other)) || nearOn("created", own, place(other)))
+            (isDatedNear(own, place(other)) || isCreatedNear(own, place(other)))
     );
     return { ...transfer, saw: Object.fromEntries(nearby.map((other) => [other.id, effectOf(other)])) };
 };

@@ -1,5 +1,6 @@
 import type { Entry, PersonId } from "@couple-expenses/types";
 import { categoryIdFor } from "./categories";
+import { getOrAdd } from "./collections";
 import { ALL_TIME, type Period } from "./days";
 import { pagesWithin, type Ledger, type MonthPage } from "./ledger";
 import { memoByRef } from "./memo";
@@ -24,45 +25,61 @@ export interface SearchResult {
     transferCents: number;
 }
 
-const foldedNotes = memoByRef(({ entries }: MonthPage): readonly string[] =>
-    entries.map(({ note }) => (note === "" ? "" : foldText(note)))
+/** What a search reads of an entry. Entries lie scattered in memory; a month's rows lie together, and scan far faster. */
+interface Row {
+    entry: Entry;
+    kind: "expense" | "transfer";
+    amountCents: number;
+    payerId: PersonId;
+    categoryNumber: number;
+    merchantNumber: number;
+    foldedNote: string;
+}
+
+const idNumbers = new Map<string | null, number>();
+
+const numberOf = (id: string | null): number => getOrAdd(idNumbers, id, () => idNumbers.size);
+
+const rowsOf = memoByRef(({ entries }: MonthPage): readonly Row[] =>
+    entries.map((entry) => ({
+        entry,
+        kind: isExpense(entry) ? "expense" : "transfer",
+        amountCents: entry.amountCents,
+        payerId: isExpense(entry) ? entry.payerId : entry.fromId,
+        categoryNumber: numberOf(isExpense(entry) ? entry.categoryId : null),
+        merchantNumber: numberOf(isExpense(entry) ? entry.merchantId : null),
+        foldedNote: entry.note && foldText(entry.note),
+    }))
 );
 
-const idsOf = (rows: readonly { id: string }[]): ReadonlySet<string | null> => new Set(rows.map(({ id }) => id));
+const numbersOf = (rows: readonly { id: string }[]): Set<number> => new Set(rows.map(({ id }) => numberOf(id)));
 
 export const search = (ledger: Ledger, criteria: Criteria): SearchResult => {
     const { categoryIds = [], payerId, leastCents = 0, mostCents = Infinity, kind } = criteria;
     const text = foldText(criteria.text ?? "");
-    const merchants = idsOf(
+    const merchants = numbersOf(
         text === "" ? [] : allRows(ledger.merchants).filter((row) => foldedName(row).includes(text))
     );
-    const categories = new Set([
-        ...categoryIds,
-        ...idsOf(allRows(ledger.categories).filter(({ id }) => categoryIds.includes(categoryIdFor(ledger, id)))),
-    ]);
-    const meetsFields = (entry: Entry): boolean =>
-        entry.amountCents >= leastCents &&
-        entry.amountCents <= mostCents &&
-        (isExpense(entry)
-            ? kind !== "transfer" &&
-              (payerId === undefined || entry.payerId === payerId) &&
-              (categories.size === 0 || categories.has(entry.categoryId))
-            : kind !== "expense" && (payerId === undefined || entry.fromId === payerId) && categories.size === 0);
+    const categories = numbersOf(
+        allRows(ledger.categories).filter(({ id }) => categoryIds.includes(categoryIdFor(ledger, id)))
+    );
+    categoryIds.forEach((id) => categories.add(numberOf(id)));
 
     const result: SearchResult = { entries: [], expenseCents: 0, transferCents: 0 };
     for (const page of pagesWithin(ledger, { from: criteria.from ?? ALL_TIME.from, to: criteria.to ?? ALL_TIME.to })) {
-        const notes = text === "" ? null : foldedNotes(page);
-        page.entries.forEach((entry, index) => {
+        for (const row of rowsOf(page)) {
             if (
-                meetsFields(entry) &&
-                (notes === null ||
-                    notes[index]?.includes(text) ||
-                    (isExpense(entry) && merchants.has(entry.merchantId)))
+                row.amountCents >= leastCents &&
+                row.amountCents <= mostCents &&
+                (kind === undefined || row.kind === kind) &&
+                (payerId === undefined || row.payerId === payerId) &&
+                (categories.size === 0 || categories.has(row.categoryNumber)) &&
+                (text === "" || merchants.has(row.merchantNumber) || row.foldedNote.includes(text))
             ) {
-                result.entries.push(entry);
-                result[isExpense(entry) ? "expenseCents" : "transferCents"] += entry.amountCents;
+                result.entries.push(row.entry);
+                result[row.kind === "expense" ? "expenseCents" : "transferCents"] += row.amountCents;
             }
-        });
+        }
     }
     return result;
 };

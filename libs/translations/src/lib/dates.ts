@@ -21,6 +21,8 @@ export const weekdayOf = (day: string): string => formatted(day, "cccc");
 
 export const longMonth = (month: string): string => formatted(month, "MMMM yyyy");
 
+export const shortMonth = (month: string): string => formatted(month, "MMM");
+
 export const monthName = (month: string): string => formatted(month, "MMMM");
 
 /** On the phone's clock. */

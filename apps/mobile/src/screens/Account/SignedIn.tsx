@@ -5,7 +5,7 @@ import type React from "react";
 import { Badge } from "../../components/Badge";
 import { Button } from "../../components/Button";
 import { Card, Fill, Row } from "../../components/Layout";
-import { ListRow } from "../../components/ListRow";
+import { LinkRow } from "../../components/ListRow";
 import { Failure } from "../../components/Notice";
 import { SyncDot } from "../../components/SyncDot";
 import { Text } from "../../components/Text";
@@ -38,19 +38,19 @@ export const SignedIn: React.FC<{ account: LinkedAccount; onDone: () => void }> 
             </Card>
             <Failure message={failure} />
             <Card>
-                <ListRow
+                <LinkRow
                     title={t("account.resend")}
                     hint={t("account.resendHint")}
                     leading={<Badge icon="unsynced" />}
                     onPress={() => run(() => dispatch(sendEverythingAgain()))}
                 />
-                <ListRow
+                <LinkRow
                     title={t("account.signOut")}
                     hint={t("account.signOutHint")}
                     leading={<Badge icon="signOut" />}
                     onPress={() => run(() => dispatch(leaveAccount()))}
                 />
-                <ListRow
+                <LinkRow
                     title={t("account.delete")}
                     hint={t("account.deleteHint")}
                     leading={<Badge icon="delete" color={colors.error} fill={colors.owingContainer} />}

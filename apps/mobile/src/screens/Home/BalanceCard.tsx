@@ -13,6 +13,8 @@ import { useAppSelector, useMeId, useNames, useToday } from "../../hooks/store";
 import { positionTint, useColors } from "../../theme";
 import { balanceSentence } from "../../wording";
 
+const LONG_SENTENCE = 50;
+
 export const BalanceCard: React.FC = () => {
     const navigation = useNavigation();
     const colors = useColors();
@@ -20,6 +22,7 @@ export const BalanceCard: React.FC = () => {
     const today = useToday();
     const { balanceCents, settlement } = useAppSelector(selectBalance);
     const tint = positionTint(colors, positionOf(useMeId(), balanceCents));
+    const sentence = balanceSentence(names, balanceCents);
     const debt = debtOf(balanceCents);
     const { debtorId, creditorId } = debt ?? ({ debtorId: "A", creditorId: "B" } as const);
 
@@ -33,8 +36,13 @@ export const BalanceCard: React.FC = () => {
                 <Icon name={debt === null ? "even" : "owes"} color={tint.text} size={20} />
                 <PersonBadge id={creditorId} name={names[creditorId]} size={32} />
             </Row>
-            <Text kind="sentence" testID="balance-sentence" aria-live="polite" color={tint.text}>
-                {balanceSentence(names, balanceCents)}
+            <Text
+                kind={sentence.length > LONG_SENTENCE ? "title" : "sentence"}
+                testID="balance-sentence"
+                aria-live="polite"
+                color={tint.text}
+            >
+                {sentence}
             </Text>
             <Row spread wrap>
                 <Text kind="hint">

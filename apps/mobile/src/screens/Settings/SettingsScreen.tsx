@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Badge } from "../../components/Badge";
 import { Choice, personOptions } from "../../components/Choice";
 import { Card, Section } from "../../components/Layout";
-import { ListRow } from "../../components/ListRow";
+import { LinkRow } from "../../components/ListRow";
 import { Failure } from "../../components/Notice";
 import { Screen } from "../../components/Screen";
 import { Text } from "../../components/Text";
@@ -27,19 +27,19 @@ export const SettingsScreen: React.FC<ScreenProps<"Settings">> = ({ navigation }
         <Screen title={t("settings.title")} footer={failure !== null && <Failure message={failure} />}>
             <Section title={t("settings.ledger")}>
                 <Card>
-                    <ListRow
+                    <LinkRow
                         title={t("categories.title")}
                         hint={t("categories.hint")}
                         leading={<Badge icon="category" />}
                         onPress={() => navigation.navigate("Categories")}
                     />
-                    <ListRow
+                    <LinkRow
                         title={t("recurring.title")}
                         hint={t("recurring.hint")}
                         leading={<Badge icon="recurring" />}
                         onPress={() => navigation.navigate("Recurring")}
                     />
-                    <ListRow
+                    <LinkRow
                         title={t("settings.export")}
                         hint={t("settings.exportHint")}
                         leading={<Badge icon="download" />}
@@ -49,13 +49,13 @@ export const SettingsScreen: React.FC<ScreenProps<"Settings">> = ({ navigation }
             </Section>
             <Section title={t("settings.people")}>
                 <Card>
-                    <ListRow
+                    <LinkRow
                         title={t("settings.names")}
                         hint={`${names.A} · ${names.B}`}
                         leading={<Badge icon="people" />}
                         onPress={() => navigation.navigate("NamesSheet")}
                     />
-                    <ListRow
+                    <LinkRow
                         title={t("account.title")}
                         hint={email ?? t("account.offerHint")}
                         leading={<Badge icon="sync" />}

@@ -6,7 +6,7 @@ import { BarChart } from "react-native-gifted-charts";
 import { Row } from "../../components/Layout";
 import { Text } from "../../components/Text";
 import { useLedger } from "../../hooks/store";
-import { CATEGORY_COLORS, GUTTER, useColors } from "../../theme";
+import { CATEGORY_COLORS, GUTTER } from "../../theme";
 import { BARE_CHART, ChartFrame, HEADROOM } from "./ChartFrame";
 
 /** More would not fit. The table beneath has them all. */
@@ -15,7 +15,7 @@ const WIDEST_BAR = 44;
 
 export const CategoryChart: React.FC<{ categories: readonly CategorySpending[] }> = ({ categories }) => {
     const ledger = useLedger();
-    const colors = useColors();
+
     const shown = categories.slice(0, MOST_BARS);
     const data = shown.map(({ categoryId, cents }) => ({
         value: cents,
@@ -28,20 +28,23 @@ export const CategoryChart: React.FC<{ categories: readonly CategorySpending[] }
                     const slot = width / shown.length;
                     const barWidth = Math.min(WIDEST_BAR, 0.7 * slot);
                     return (
-                        <BarChart
-                            {...BARE_CHART}
-                            data={data}
-                            width={width}
-                            maxValue={HEADROOM * (shown[0]?.cents ?? 1)}
-                            barWidth={barWidth}
-                            spacing={slot - barWidth}
-                            initialSpacing={(slot - barWidth) / 2}
-                            minHeight={2}
-                            barBorderTopLeftRadius={6}
-                            barBorderTopRightRadius={6}
-                            xAxisColor={colors.outlineVariant}
-                            disablePress
-                        />
+                        // Not initialSpacing, which the chart applies twice on the web.
+                        <View style={{ paddingLeft: (slot - barWidth) / 2 }}>
+                            <BarChart
+                                {...BARE_CHART}
+                                data={data}
+                                width={width}
+                                maxValue={HEADROOM * (shown[0]?.cents ?? 1)}
+                                barWidth={barWidth}
+                                spacing={slot - barWidth}
+                                initialSpacing={0}
+                                minHeight={2}
+                                barBorderTopLeftRadius={6}
+                                barBorderTopRightRadius={6}
+                                xAxisThickness={0}
+                                disablePress
+                            />
+                        </View>
                     );
                 }}
             </ChartFrame>

@@ -1,5 +1,5 @@
 import { monthOf, monthPeriod, spendingWithin, trendUpTo, type Month } from "@couple-expenses/core";
-import { longMonth, monthName, t } from "@couple-expenses/translations";
+import { longMonth, shortMonth, t } from "@couple-expenses/translations";
 import { useState } from "react";
 import type React from "react";
 import { StyleSheet, View } from "react-native";
@@ -48,7 +48,8 @@ export const Trend: React.FC = () => {
                             <Touchable
                                 key={month}
                                 aria-label={t("stats.monthTotal", {
-                                    month: longMonth(month),
+                                    month: shortMonth(month),
+                                    year: month.slice(0, 4),
                                     amount: money.amount(cents),
                                 })}
                                 onPress={() => setSelected(month)}
@@ -58,7 +59,7 @@ export const Trend: React.FC = () => {
                                 ]}
                             >
                                 <Text kind="caption" maxFontSizeMultiplier={1} style={styles.month}>
-                                    {monthName(month).slice(0, 3)}
+                                    {shortMonth(month)}
                                 </Text>
                             </Touchable>
                         ))}

@@ -1,7 +1,7 @@
+import { inBatches } from "@couple-expenses/api";
 import { findRecord, isUntouchedInstance, typed } from "@couple-expenses/core";
 import {
     ApiFailure,
-    LIMITS,
     RECORD_TYPES,
     type Expense,
     type RecordType,
@@ -14,9 +14,6 @@ import { typeOfShard } from "../storage/shards";
 import { commitAnswer, type Link } from "./link";
 import { refusalChanged } from "./syncSlice";
 
-/** Under the 1 MB that reverse proxies commonly allow. A single larger record still goes, alone. */
-const BATCH_BYTES = 900_000;
-
 /** Shard by shard, so that storing a batch's answer rewrites few of them. */
 const queued = (state: AppState, type: RecordType): TypedRecord[] =>
     [...state.ledger.outbox]
@@ -26,24 +23,6 @@ const queued = (state: AppState, type: RecordType): TypedRecord[] =>
             const record = mark === "pending" ? findRecord(selectLedger(state), type, id) : undefined;
             return record === undefined ? [] : [typed(type, record)];
         });
-
-const inBatches = function* (changes: readonly TypedRecord[]): Generator<TypedRecord[]> {
-    const encoder = new TextEncoder();
-    let batch: TypedRecord[] = [];
-    let bytes = 0;
-    for (const change of changes) {
-        const size = encoder.encode(JSON.stringify(change)).length;
-        if (batch.length === LIMITS.recordsPerBatch || (batch.length > 0 && bytes + size > BATCH_BYTES)) {
-            yield batch;
-            [batch, bytes] = [[], 0];
-        }
-        batch.push(change);
-        bytes += size;
-    }
-    if (batch.length > 0) {
-        yield batch;
-    }
-};
 
 /** Throws whatever should leave the queue as it is. */
 const finalRefusal = (error: unknown): ApiFailure => {

@@ -28,7 +28,6 @@ export const common = {
         weekdays: "Mon Tue Wed Thu Fri Sat Sun",
         previous: "Previous month",
         next: "Next month",
-        dayWithTotal: "{{day}}, {{amount}}",
     },
     day: { today: "Today" },
     period: { upTo: "Everything up to {{to}}", range: "{{from}} to {{to}}", only: "Late changes up to {{to}}" },

@@ -70,7 +70,7 @@ export const overviews = {
         trend: "Last 12 months",
         highest: "Highest {{amount}}",
         trendHint: "Tap a month for its figures.",
-        monthTotal: "{{month}}: {{amount}}",
+        monthTotal: "{{month}} {{year}}: {{amount}}",
         empty: "No spending in this period",
         emptyHint: "Choose another period, or add an expense on Home.",
         emptyMonth: "No spending in this month.",

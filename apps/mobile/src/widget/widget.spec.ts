@@ -1,0 +1,55 @@
+import { createFakeBackend } from "@couple-expenses/api/fake";
+import {
+    createAppStore,
+    enterAccount,
+    restoreLedger,
+    saveExpense,
+    syncNow,
+    uploadLocalData,
+} from "@couple-expenses/redux";
+import { aDraft, anExpense, couple, memoryDevice } from "@couple-expenses/testing";
+import { registerWidgetTaskHandler, requestWidgetUpdate } from "react-native-android-widget";
+import { buildWidgetTree } from "react-native-android-widget/src/api/build-widget-tree";
+import { connectWidget } from ".";
+
+const backend = createFakeBackend();
+const newStore = () => createAppStore(memoryDevice(backend, new Date()));
+const textsIn = (drawing) => buildWidgetTree(drawing.dark).children.map(({ props }) => props.text);
+
+/** As when the system asks for the widget with the app closed: a new runtime, whose store has loaded nothing. */
+const drawnByHandler = async () => {
+    connectWidget(newStore());
+    const renderWidget = jest.fn();
+    await registerWidgetTaskHandler.mock.calls.at(-1)[0]({ widgetAction: "WIDGET_UPDATE", renderWidget });
+    return renderWidget.mock.calls[0][0];
+};
+
+it("has a text for before onboarding, and a tap opens Home", async () => {
+    const drawing = await drawnByHandler();
+    expect(textsIn(drawing)[0]).toBe("Open Couple Expenses to begin");
+    expect(buildWidgetTree(drawing.light).props).toMatchObject({
+        clickAction: "OPEN_URI",
+        clickActionData: { uri: "couple-expenses://home" },
+    });
+});
+
+it("follows local changes and syncs, and draws the same from storage", async () => {
+    const store = newStore();
+    const drawn = connectWidget(store);
+    const latest = async () => {
+        await drawn();
+        return textsIn(requestWidgetUpdate.mock.calls.at(-1)[0].renderWidget());
+    };
+    await store.dispatch(restoreLedger(couple(), "A"));
+    await store.dispatch(saveExpense(aDraft()));
+    expect(await latest()).toEqual(["Sam owes Alex €20.00", expect.stringMatching(/^Updated \d+ \w+, \d\d:\d\d$/)]);
+
+    const candidate = await store.dispatch(
+        enterAccount("signUp", "https://example.org", { email: "us@example.org", password: "long enough" })
+    );
+    await store.dispatch(uploadLocalData(candidate));
+    await backend.put(candidate.token, anExpense({ payerId: "B", amountCents: 6480 }));
+    await store.dispatch(syncNow());
+    expect((await latest())[0]).toBe("Alex owes Sam €12.40");
+    expect(textsIn(await drawnByHandler())).toEqual(await latest());
+});

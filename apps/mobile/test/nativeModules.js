@@ -1,0 +1,40 @@
+// Stand-ins for native code. They show that the app handles each answer, not that a real phone gives it.
+jest.mock("@react-native-async-storage/async-storage", () =>
+    require("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+jest.mock("@react-native-community/netinfo", () => require("@react-native-community/netinfo/jest/netinfo-mock"));
+jest.mock("react-native-safe-area-context", () => require("react-native-safe-area-context/jest/mock").default);
+jest.mock("expo-crypto", () => ({ randomUUID: () => require("node:crypto").randomUUID() }));
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
+jest.mock("expo-background-task", () => ({
+    BackgroundTaskResult: { Success: 1, Failed: 2 },
+    registerTaskAsync: jest.fn(async () => {}),
+    unregisterTaskAsync: jest.fn(async () => {}),
+}));
+jest.mock("expo-secure-store", () => {
+    const items = new Map();
+    return {
+        getItemAsync: async (key) => items.get(key) ?? null,
+        setItemAsync: async (key, value) => void items.set(key, value),
+        deleteItemAsync: async (key) => void items.delete(key),
+    };
+});
+jest.mock("expo-notifications", () => ({
+    AndroidImportance: { DEFAULT: 5 },
+    requestPermissionsAsync: jest.fn(),
+    scheduleNotificationAsync: jest.fn(),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+}));
+jest.mock("expo-location", () => ({
+    Accuracy: { High: 4 },
+    getCurrentPositionAsync: jest.fn(),
+    getForegroundPermissionsAsync: jest.fn(),
+    requestForegroundPermissionsAsync: jest.fn(),
+}));
+jest.mock("react-native-android-widget", () => ({
+    ...jest.requireActual("react-native-android-widget"),
+    registerWidgetTaskHandler: jest.fn(),
+    requestWidgetUpdate: jest.fn(),
+}));

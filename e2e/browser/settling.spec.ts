@@ -1,0 +1,120 @@
+import { it } from "vitest";
+import { expect } from "../support";
+import { browserSuite } from "../support/suite";
+
+const RECORD = "Record settling transfer and start fresh";
+
+browserSuite("settling up", ({ onboarded }) => {
+    it("acceptance 4: restarts the balance once, however often it is tapped, and History keeps everything", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "77.77", merchant: "Corner Market" });
+        await phone.tap("Settle up");
+        await expect(phone.text("Sam pays Alex €38.89")).toBeVisible();
+        await phone.button(RECORD).evaluate((button) => [button.click(), button.click()]);
+        await expect(phone.sentence).toHaveText("You're even");
+        await expect(phone.text("Last settled 10 March")).toBeVisible();
+        await phone.tab("History");
+        await expect(phone.rows).toHaveText([/^Settling transfer€38.89.*Settled/, /^Corner Market.*Settled/]);
+        await expect(phone.button("Settled up to 10 March")).toHaveCount(1);
+        await phone.rows.first().click();
+        await expect(phone.button("Edit")).toHaveCount(0);
+        await phone.tap("Back");
+
+        await phone.tab("Home");
+        await phone.tap("Settle up", "Start fresh");
+        expect(JSON.parse(await phone.exported())).toMatchObject({ transfers: [{}], settlements: [{}, {}] });
+    });
+
+    it("counts the dinner after a noon settlement, and settles it too", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "40" });
+        await phone.settle();
+        await phone.typeExpense({ amount: "30", payer: "Sam", merchant: "Pizzeria" });
+        await expect(phone.text("€15.00 in Sam’s favour will be carried")).toBeVisible();
+        await phone.save();
+        await expect(phone.sentence).toHaveText("Alex owes Sam €15.00");
+        const line = phone.page.getByTestId("late-changes");
+        await expect(line).toHaveText("Includes €15.00 from before the settlement of 10 March");
+        await line.click();
+        await expect(phone.button(/^Pizzeria/)).toContainText("−€15.00Added late");
+        await phone.tap("Settle these too");
+        await expect(phone.sentence).toHaveText("You're even");
+        await expect(line).toHaveCount(0);
+    });
+
+    it("settles as of an earlier day, and says what stays open and which days are barred", async () => {
+        const phone = await onboarded({ now: "2027-06-05T12:00:00+02:00" });
+        await phone.addExpense({ amount: "100", date: "20 May 2027" });
+        await phone.addExpense({ amount: "30", date: "2 June 2027" });
+        await phone.addTransfer("5", "Sam", "3 June 2027");
+        await phone.tap("Settle up");
+        await phone.option("End of last month").click();
+        await expect(phone.text("Sam pays Alex €50.00")).toBeVisible();
+        await expect(phone.text("2 later entries stay open: Sam owes Alex €10.00")).toBeVisible();
+        await expect(phone.text("so that nobody pays twice")).toBeVisible();
+        await phone.tap(RECORD);
+        await expect(phone.sentence).toHaveText("Sam owes Alex €10.00");
+        await expect(phone.button(/^Settling transfer/)).toContainText(/€50.00.*31 May/);
+
+        await phone.tap("Settle up", "Open calendar");
+        await expect(phone.button("6 June 2027")).toBeDisabled();
+        await phone.tap("Previous month");
+        await expect(phone.button("30 May 2027")).toBeDisabled();
+        await expect(phone.dialog).toContainText("Earlier days are settled");
+        await phone.tap("31 May 2027");
+        await expect(phone.text("Nothing to pay")).toBeVisible();
+        await phone.type({ "Settle as of": "30 May 2027" });
+        await expect(phone.page.getByRole("alert")).toContainText("already settled up to 31 May");
+        await expect(phone.button(RECORD)).toBeDisabled();
+    });
+
+    it("can be undone, at once or from its statement", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "110" });
+        await phone.settle();
+        await phone.tap("Undo");
+        await expect(phone.sentence).toHaveText("Sam owes Alex €55.00");
+
+        await phone.settle();
+        await phone.tap("Settle up", "Past settlements", "Settled up to 10 March");
+        await expect(phone.text("Sam paid Alex €55.00")).toBeVisible();
+        await expect(phone.rows).toHaveText([/€110.00/]);
+        await phone.tap("Undo settlement");
+        await expect(phone.dialog).toContainText("Afterwards: Sam owes Alex €55.00");
+        await phone.dialog.getByRole("button", { name: "Undo" }).click();
+        await expect(phone.sentence).toHaveText("Sam owes Alex €55.00");
+        await expect(phone.rows).toHaveCount(1);
+        await expect(phone.text("Not settled yet")).toBeVisible();
+    });
+
+    it("takes a part payment without restarting anything", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "624.80" });
+        await phone.tap("Settle up", "Pay part");
+        await expect(phone.field("Amount")).toHaveValue("312.40");
+        await phone.type({ Amount: "300" });
+        await phone.save();
+        await expect(phone.sentence).toHaveText("Sam owes Alex €12.40");
+        await expect(phone.text("Not settled yet")).toBeVisible();
+    });
+
+    it("warns before a settled entry is re-dated or deleted, and counts a copy of it today", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "60", merchant: "Garage", date: "1 Mar 2027" });
+        await phone.settle("5 Mar 2027");
+        await phone.tap(/^Garage/, "Edit");
+        await expect(phone.text("Nothing will be carried")).toBeVisible();
+        await phone.type({ Date: "6 Mar 2027" });
+        await expect(phone.text("€30.00 in Sam’s favour will be carried")).toBeVisible();
+        await phone.tap("Close", "Discard", "Duplicate for today");
+        await phone.save();
+        await expect(phone.sentence).toHaveText("Sam owes Alex €30.00");
+
+        await phone.tap(/^Garage.*1 Mar/, "Delete");
+        await expect(phone.dialog).toContainText("€30.00 in Sam’s favour will be carried");
+        await phone.tap("Delete");
+        await expect(phone.sentence).toHaveText("You're even");
+        await phone.page.getByTestId("late-changes").click();
+        await expect(phone.text(/^Deleted$/)).toBeVisible();
+    });
+});

@@ -1,0 +1,93 @@
+import { rmSync } from "node:fs";
+import { createHttpBackend } from "@couple-expenses/api";
+import { anExpense, nextId } from "@couple-expenses/testing";
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from "vitest";
+import { lacksPostgres, PASSWORD, pullAll, scratchFolder, startPostgres, startServer } from "../support";
+
+const WRITERS = 8;
+
+const signUp = async (backend) =>
+    (await backend.signUp({ email: `${nextId()}@example.org`, password: PASSWORD })).token;
+const idsIn = ({ records }) => records.map(({ record }) => record.id);
+
+const started = async (settings) => {
+    const server = await startServer(settings);
+    onTestFinished(() => server.stop());
+    return { server, backend: createHttpBackend(server.url) };
+};
+
+/** Resolves to the acknowledged writes that are gone after a restart. */
+const lostByKilling = async (settings) => {
+    const { server, backend } = await started(settings);
+    const token = await signUp(backend);
+    const acknowledged = [];
+    const write = async () => {
+        for (let count = 0; count < 1000; count++) {
+            if (acknowledged.push((await backend.put(token, anExpense())).record.id) === 400) {
+                void server.stop("SIGKILL");
+            }
+        }
+    };
+    const outcomes = await Promise.allSettled(Array.from({ length: WRITERS }, write));
+    expect(outcomes.map(({ reason }) => reason?.code)).toEqual(Array(WRITERS).fill("no_answer"));
+    expect(acknowledged.length).toBeGreaterThanOrEqual(400);
+    const stored = new Set(idsIn(await pullAll((await started(settings)).backend, token)));
+    return acknowledged.filter((id) => !stored.has(id));
+};
+
+it("SQLite: a server killed under load loses no acknowledged write", async () => {
+    const DATA_DIR = scratchFolder();
+    onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+    expect(await lostByKilling({ DATA_DIR })).toEqual([]);
+});
+
+describe.skipIf(lacksPostgres())("PostgreSQL", () => {
+    let postgres;
+    beforeAll(() => void (postgres = startPostgres()));
+    afterAll(() => postgres.stop());
+
+    it("two servers that start together share one database, and a poller misses none of their writes", async () => {
+        const backends = (await Promise.all([1, 2].map(() => started({ DATABASE_URL: postgres.url })))).map(
+            ({ backend }) => backend
+        );
+        const token = await signUp(backends[0]);
+        const written = [];
+        const write = async (_, writer) => {
+            for (let count = 0; count < 60; count++) {
+                const records = await backends[writer % 2].push(token, [anExpense(), anExpense()]);
+                written.push(...idsIn({ records }));
+            }
+        };
+        let isWriting = true;
+        const writing = Promise.all(Array.from({ length: WRITERS }, write)).finally(() => (isWriting = false));
+        const seen = [];
+        let polls = 0;
+        for (let cursor = null, isLast = false; !isLast && polls < 50_000; polls++) {
+            isLast = !isWriting;
+            const page = await pullAll(backends[polls % 2], token, cursor);
+            seen.push(...idsIn(page));
+            cursor = page.cursor;
+        }
+        await writing;
+        expect(polls).toBeGreaterThan(10);
+        expect(seen.sort()).toEqual(written.sort());
+    });
+
+    it("a server killed under load loses no acknowledged write", async () => {
+        expect(await lostByKilling({ DATABASE_URL: postgres.url })).toEqual([]);
+    });
+
+    it("a server outlives the loss of its connections", async () => {
+        const { backend } = await started({ DATABASE_URL: postgres.url });
+        const token = await signUp(backend);
+        await postgres.query(
+            "select pg_terminate_backend(pid) from pg_stat_activity where pid <> pg_backend_pid() and datname = 'postgres'"
+        );
+        await expect.poll(() => backend.pull(token, null), { timeout: 10_000 }).toMatchObject({ records: [] });
+    });
+
+    it("a database from a newer version is refused", async () => {
+        await postgres.query("insert into revisions values (999)");
+        await expect(startServer({ DATABASE_URL: postgres.url })).rejects.toThrow("newer version");
+    });
+});

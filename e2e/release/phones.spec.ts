@@ -1,0 +1,92 @@
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { basename, join } from "node:path";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { expo, MOBILE, ROOT } from "../../tools/build/expo";
+import { scratchFolder } from "../support";
+
+const folder = scratchFolder();
+afterAll(() => rmSync(folder, { recursive: true }));
+
+it.each(["android", "ios"])("the %s bundle builds, with the phone's adapters and not the web's", (platform) => {
+    const output = join(folder, platform);
+    // Hermes has no compiler for Linux on Arm.
+    expo([
+        "export",
+        "--platform",
+        platform,
+        "--output-dir",
+        output,
+        ...(process.arch === "x64" ? [] : ["--no-bytecode"]),
+    ]);
+    const bundles = join(output, "_expo/static/js", platform);
+    const bundle = readFileSync(join(bundles, readdirSync(bundles)[0]), "latin1");
+    const holds = ["Record settling transfer", "RNCAsyncStorage", "RNWidgetBackgroundTask", "service-worker.js"].map(
+        (text) => bundle.includes(text)
+    );
+    expect(holds).toEqual([true, true, platform === "android", false]);
+});
+
+const permissionsIn = (manifest) =>
+    [...manifest.matchAll(/<uses-permission[^>]*?android:name="(?:[\w.]+\.)(\w+)"[^>]*>/g)].map(([tag, name]) => ({
+        name,
+        isRemoved: tag.includes('tools:node="remove"'),
+    }));
+
+/** The manifests that Gradle merges into the app's. */
+const libraryManifests = () =>
+    Object.keys(JSON.parse(readFileSync(join(MOBILE, "package.json"), "utf8")).dependencies).flatMap((name) =>
+        ["AndroidManifest.xml", "AndroidManifestNew.xml"]
+            .map((file) => join(MOBILE, "node_modules", name, "android/src/main", file))
+            .filter((path) => existsSync(path))
+            .map((path) => readFileSync(path, "utf8"))
+    );
+
+describe("the generated native projects", () => {
+    const project = join(folder, "apps/mobile");
+    const generated = (path) => readFileSync(join(project, path), "utf8");
+    const manifest = () => generated("android/app/src/main/AndroidManifest.xml");
+
+    beforeAll(() => {
+        cpSync(MOBILE, project, {
+            recursive: true,
+            filter: (path) => !["node_modules", "android", "ios"].includes(basename(path)),
+        });
+        cpSync(join(ROOT, "package.json"), join(folder, "package.json"));
+        symlinkSync(join(MOBILE, "node_modules"), join(project, "node_modules"));
+        expo(["prebuild", "--no-install"], project);
+    });
+
+    it("have the widget's receiver, and open its link", () => {
+        expect(manifest()).toMatch(/<receiver android:name="[\w.]*\.widget\.Balance"[^]*?APPWIDGET_UPDATE/);
+        expect(manifest()).toContain('android:scheme="couple-expenses"');
+    });
+
+    it("have room for the ledger, and keep it out of cloud backups", () => {
+        expect(generated("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=1024");
+        expect(manifest()).toContain('android:allowBackup="false"');
+        expect(generated("ios/CoupleExpenses/Info.plist")).toMatch(/RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
+    });
+
+    it("ask Android for no more than the features need", () => {
+        const all = [manifest(), ...libraryManifests()].flatMap(permissionsIn);
+        const removed = new Set(all.filter(({ isRemoved }) => isRemoved).map(({ name }) => name));
+        expect([...new Set(all.map(({ name }) => name))].filter((name) => !removed.has(name)).sort()).toEqual([
+            "ACCESS_COARSE_LOCATION",
+            "ACCESS_FINE_LOCATION",
+            "ACCESS_NETWORK_STATE",
+            "INTERNET",
+            "POST_NOTIFICATIONS",
+            "RECEIVE_BOOT_COMPLETED",
+        ]);
+    });
+
+    it("ask iOS for no more than the features need", () => {
+        const plist = generated("ios/CoupleExpenses/Info.plist");
+        expect(plist.match(/NS\w+UsageDescription/g).sort()).toEqual([
+            "NSLocalNetworkUsageDescription",
+            "NSLocationWhenInUseUsageDescription",
+        ]);
+        expect(/UIBackgroundModes<\/key>([^]*?)<\/array>/.exec(plist)[1]).not.toMatch(/location|remote-notification/);
+        expect(generated("ios/CoupleExpenses/CoupleExpenses.entitlements")).not.toContain("aps-environment");
+    });
+});

@@ -1,0 +1,7 @@
+export * from "./chromium";
+export * from "./phone";
+export * from "./postgres";
+export * from "./programs";
+export * from "./server";
+export * from "./showcase";
+export * from "./tour";

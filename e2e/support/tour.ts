@@ -1,0 +1,68 @@
+import { expect, type Phone } from "./phone";
+
+type Visit = (screen: string) => Promise<void>;
+
+/** Goes through every screen that needs no entries, from Home back to Home. */
+export const tourEverywhere = async (phone: Phone, visit: Visit): Promise<void> => {
+    const at = async (screen: string, ...taps: (string | RegExp)[]): Promise<void> => {
+        await phone.tap(...taps);
+        await visit(screen);
+    };
+    await visit("home");
+    await at("explanation", /How it adds up/);
+    await at("expense-new", "Back", "Add expense");
+    await phone.type({ Amount: "1000000" });
+    await phone.option("Custom").click();
+    await visit("expense-custom");
+    await at("date-picker", "Open calendar");
+    await at("discard", "Cancel", "Close");
+    await at("transfer", "Discard", "Transfer");
+    await phone.tap("Close", "Settle up");
+    await expect(phone.text("Checking for new entries")).toHaveCount(0);
+    await visit("settle-up");
+    await at("settlements", "Past settlements");
+    await at("settings", "Back", "Back", "Settings");
+    await at("categories", "Categories");
+    await at("category", /^Groceries/);
+    await at("category-removal", "Delete or merge");
+    await at("recurring", "Cancel", "Close", "Back", "Recurring");
+    await at("recurring-new", "Add recurring expense");
+    await at("names", "Close", "Back", "Names");
+    await at("account", "Close", "Account");
+    await phone.tap("Back", "Back");
+    await phone.tab("History");
+    await visit("history");
+    await at("filters", "Filters");
+    await phone.option("Calendar").click();
+    await visit("calendar");
+    await phone.option(/^Possible duplicates/).click();
+    await visit("duplicates");
+    await phone.tab("Stats");
+    await visit("stats");
+    await phone.page
+        .getByRole("button", { name: /^\w+ \d{4}: / })
+        .nth(10)
+        .click();
+    await phone.page.getByTestId("month-figures").scrollIntoViewIfNeeded();
+    await visit("trend");
+    await phone.tab("Home");
+};
+
+/** The screens that need entries, a settlement and a late change. */
+export const tourEntries = async (phone: Phone, visit: Visit): Promise<void> => {
+    await phone.rows.first().click();
+    await visit("detail");
+    await phone.tap("Delete");
+    await visit("delete");
+    await phone.tap("Cancel", "Back");
+    await phone.page.getByTestId("late-changes").click();
+    await expect(phone.button("Settle these too")).toBeEnabled();
+    await visit("late-changes");
+    await phone.tap("Back", "Settle up", "Past settlements");
+    await phone
+        .button(/^Settled up to/)
+        .first()
+        .click();
+    await visit("statement");
+    await phone.tap("Back", "Back", "Back");
+};
