@@ -68,6 +68,16 @@ browserSuite("the ledger on one phone", ({ open, onboarded }) => {
         await expect(phone.rows.first()).toContainText("Corner Market€13.00");
     });
 
+    it("keeps the suggestions and Save in view in the room that a keyboard leaves", async () => {
+        const phone = await onboarded();
+        await phone.addExpense({ amount: "10", merchant: "Corner Market" });
+        await phone.page.setViewportSize({ width: 360, height: 380 });
+        await phone.typeExpense({ amount: "11", merchant: "co" });
+        for (const control of [phone.field("Merchant"), phone.button("Corner Market"), phone.button("Save")]) {
+            await expect(control).toBeInViewport({ ratio: 0.95 });
+        }
+    });
+
     it("acceptance 6: a similar expense is warned of, and cancelling stores nothing", async () => {
         const phone = await onboarded();
         await phone.addExpense({ amount: "15", category: "Leisure", date: "9 Mar 2027" });

@@ -6,9 +6,12 @@ import {
     allRecords,
     allRows,
     balanceOf,
+    defaultCategoryIdFor,
     draftOf,
+    instanceIdFor,
     lateChangesOf,
     ledgerOf,
+    merchantIdFor,
     readExport,
     writeExport,
 } from "@couple-expenses/core";
@@ -29,6 +32,18 @@ it("export 1 opens whole", async () => {
     expect(asExport(ledger)).toEqual(exported);
     expect(balanceOf(ledger)).toMatchObject({ balanceCents: 33_500, carriedCents: -1500 });
     expect(lateChangesOf(ledger)).toHaveLength(1);
+});
+
+it("ids that both phones derive are still derived as they were", () => {
+    const instance = exported.expenses.find(({ recurringId }) => recurringId !== null);
+    const [merchant] = exported.merchants;
+    expect([instanceIdFor(instance.recurringId, instance.date), merchantIdFor(merchant.normalizedName)]).toEqual([
+        instance.id,
+        merchant.id,
+    ]);
+    expect(exported.categories.map(({ name }) => defaultCategoryIdFor(name.toLowerCase()))).toEqual(
+        exported.categories.map(({ id }) => id)
+    );
 });
 
 it("phone storage 1 opens whole, with its queue, and each record is still found in its shard", async () => {

@@ -202,6 +202,7 @@ export class Phone {
 
     /** From Home, with a ledger, back to Home. */
     async signUp(email: string): Promise<void> {
+        await this.button("Transfer").waitFor();
         const hasEntries = (await this.rows.count()) > 0;
         await this.tap(/^Sync status/);
         await this.enterAccount("Sign up", email);

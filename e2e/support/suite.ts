@@ -5,7 +5,7 @@ import { lacksChromium, launchBrowser } from "./chromium";
 import { Phone, type PhoneOptions } from "./phone";
 import { startServer, type RunningServer } from "./server";
 
-export const NOON = "2027-03-10T12:00:00+01:00";
+const NOON = "2027-03-10T12:00:00+01:00";
 
 export interface World {
     url(): string;

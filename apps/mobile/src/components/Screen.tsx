@@ -20,7 +20,7 @@ interface Props extends React.PropsWithChildren {
 }
 
 /** On the web, a screen behind another stays in the page. This keeps the keyboard's focus out of it. */
-export const useInertWhenBehind = (): object => ({ inert: !useIsFocused() });
+const useInertWhenBehind = (): object => ({ inert: !useIsFocused() });
 
 export const Screen: React.FC<Props> = ({ title, tab, actions, footer, list, children }) => {
     const navigation = useNavigation();

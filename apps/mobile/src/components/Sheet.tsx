@@ -2,11 +2,12 @@ import { t } from "@couple-expenses/translations";
 import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import type React from "react";
-import { Animated, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { GUTTER, useColors } from "../theme";
 import { Button, IconButton } from "./Button";
+import { FormScroll } from "./FormScroll";
 import { Column, Row } from "./Layout";
 import { Failure } from "./Notice";
 import { Text } from "./Text";
@@ -71,9 +72,7 @@ export const Sheet: React.FC<Props> = ({ title, summary, failure, onSave, childr
                             </Row>
                         </View>
                     </GestureDetector>
-                    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                        {children}
-                    </ScrollView>
+                    <FormScroll>{children}</FormScroll>
                     <Column gap={8} style={[styles.footer, { borderColor: colors.outlineVariant }]}>
                         {summary}
                         <Failure message={failure} />
@@ -91,6 +90,6 @@ const styles = StyleSheet.create({
     panel: { flexShrink: 1, borderTopLeftRadius: 24, borderTopRightRadius: 24 },
     handle: { alignSelf: "center", width: 36, height: 4, marginTop: 8, borderRadius: 2 },
     header: { paddingLeft: GUTTER, paddingRight: 4 },
-    content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 12 },
+
     footer: { paddingHorizontal: GUTTER, paddingVertical: 12, borderTopWidth: 1 },
 });

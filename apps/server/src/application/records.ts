@@ -10,7 +10,14 @@ import {
     type WriteResult,
 } from "@couple-expenses/types";
 import { updateUsage, withAccountLocked, type AccountRow } from "../database/accounts";
-import { findRecordRows, listChanges, listChangeSizes, upsertRecordRows, type RecordRow } from "../database/records";
+import {
+    findRecordRows,
+    listChanges,
+    listChangeSizes,
+    placeOf,
+    upsertRecordRows,
+    type RecordRow,
+} from "../database/records";
 import type { Database } from "../database/tables";
 
 const MEGABYTE = 1024 * 1024;
@@ -18,9 +25,7 @@ const PAGE_RECORDS = 2000;
 const PAGE_BYTES = 2 * MEGABYTE;
 
 /** About a million entries. */
-export const QUOTA_BYTES = 500 * MEGABYTE;
-
-const keyOf = (type: RecordType, id: string): string => `${type}/${id}`;
+const QUOTA_BYTES = 500 * MEGABYTE;
 
 /** Needs the account locked. Earlier refusals among `changes` pass through in place. */
 const storeChanges = async (
@@ -29,15 +34,15 @@ const storeChanges = async (
     changes: readonly WriteResult[]
 ): Promise<WriteResult[]> => {
     const account = { ...locked };
-    const ids = changes.flatMap((change) => ("error" in change ? [] : [change.record.id]));
-    const found = ids.length === 0 ? [] : await findRecordRows(transaction, account.id, ids);
-    const rows = new Map(found.map((row) => [keyOf(row.type, row.id), row]));
+    const places = changes.flatMap((change) => ("error" in change ? [] : [placeOf(change.type, change.record.id)]));
+    const found = places.length === 0 ? [] : await findRecordRows(transaction, account.id, places);
+    const rows = new Map(found.map((row) => [row.place, row]));
     const written = new Map<string, RecordRow>();
 
     const decide = (change: TypedRecord): WriteResult => {
         const { type, record } = change;
-        const key = keyOf(type, record.id);
-        const stored = written.get(key) ?? rows.get(key);
+        const place = placeOf(type, record.id);
+        const stored = written.get(place) ?? rows.get(place);
         if (stored !== undefined && !supersedes(record, { updatedAt: stored.updated_at })) {
             return typed(type, JSON.parse(stored.body));
         }
@@ -50,10 +55,10 @@ const storeChanges = async (
         }
         account.stored_bytes += growth;
         account.last_change = Math.max(Date.now(), account.last_change + 1);
-        written.set(key, {
+        written.set(place, {
             account_id: account.id,
+            place,
             type,
-            id: record.id,
             updated_at: record.updatedAt,
             changed_at: account.last_change,
             bytes,
@@ -113,7 +118,7 @@ export const ensureInstance = (
 ): Promise<Expense> =>
     withAccountLocked(database, accountId, async (transaction, account) => {
         const find = async <T extends RecordType>(type: T, id: string): Promise<RecordByType[T] | undefined> => {
-            const row = (await findRecordRows(transaction, accountId, [id])).find((found) => found.type === type);
+            const [row] = await findRecordRows(transaction, accountId, [placeOf(type, id)]);
             return row && JSON.parse(row.body);
         };
         const existing = await find("expenses", instanceIdFor(templateId, dueDate));

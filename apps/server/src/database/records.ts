@@ -1,17 +1,33 @@
+import { shardOf } from "@couple-expenses/core";
 import type { RecordType } from "@couple-expenses/types";
 import type { Database, Tables } from "./tables";
 
 export type RecordRow = Tables["records"];
 
-export const findRecordRows = (database: Database, accountId: string, ids: readonly string[]): Promise<RecordRow[]> =>
-    database.selectFrom("records").selectAll().where("account_id", "=", accountId).where("id", "in", ids).execute();
+/**
+ * A record's key. It starts with the shard because phones upload shard by shard: a batch then writes a few pages of the
+ * index, where random ids would write one each.
+ */
+export const placeOf = (type: RecordType, id: string): string => `${shardOf(id)}/${type}/${id}`;
+
+export const findRecordRows = (
+    database: Database,
+    accountId: string,
+    places: readonly string[]
+): Promise<RecordRow[]> =>
+    database
+        .selectFrom("records")
+        .selectAll()
+        .where("account_id", "=", accountId)
+        .where("place", "in", places)
+        .execute();
 
 export const upsertRecordRows = async (database: Database, rows: readonly RecordRow[]): Promise<void> => {
     await database
         .insertInto("records")
         .values(rows)
         .onConflict((conflict) =>
-            conflict.columns(["account_id", "id", "type"]).doUpdateSet(({ ref }) => ({
+            conflict.columns(["account_id", "place"]).doUpdateSet(({ ref }) => ({
                 updated_at: ref("excluded.updated_at"),
                 changed_at: ref("excluded.changed_at"),
                 bytes: ref("excluded.bytes"),

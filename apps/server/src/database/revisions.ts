@@ -18,13 +18,13 @@ const REVISIONS: readonly (readonly string[])[] = [
         `create index tokens_by_account on tokens (account_id)`,
         `create table records (
             account_id text not null references accounts (id),
+            place text not null,
             type text not null,
-            id text not null,
             updated_at text not null,
             changed_at bigint not null,
             bytes integer not null,
             body text not null,
-            primary key (account_id, id, type)
+            primary key (account_id, place)
         )`,
         `create unique index records_by_change on records (account_id, changed_at)`,
     ],

@@ -14,8 +14,9 @@ export interface Tables {
     tokens: { hash: string; account_id: string };
     records: {
         account_id: string;
+        /** Names the record: see `placeOf`. */
+        place: string;
         type: RecordType;
-        id: string;
         /** By the phone's clock: it decides which write wins. */
         updated_at: Timestamp;
         /** By the server's clock, in ms, unique in the account: it decides what a pull returns. */

@@ -12,7 +12,7 @@ import { typed, type Ledger } from "./ledger";
 import { namesAmong, type Names } from "./people";
 import { allRows } from "./table";
 
-export const EXPORT_VERSION = 1;
+const EXPORT_VERSION = 1;
 
 const SECTIONS = [
     "persons",

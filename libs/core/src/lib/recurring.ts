@@ -19,7 +19,7 @@ import {
 } from "./schedule";
 import { allRows, findRow, type Table } from "./table";
 
-export const MOST_PER_CATCH_UP = 24;
+const MOST_PER_CATCH_UP = 24;
 
 export interface TemplateDraft extends Schedule, Pick<RecurringTemplate, "id" | "amountCents" | "payerId" | "active"> {
     categoryId: string;

@@ -52,6 +52,13 @@ const rowsOf = memoByRef(({ entries }: MonthPage): readonly Row[] =>
     }))
 );
 
+/** One look at this rules out most months' notes. */
+const allNotesOf = memoByRef((page: MonthPage): string =>
+    rowsOf(page)
+        .map(({ foldedNote }) => foldedNote)
+        .join("\n")
+);
+
 const numbersOf = (rows: readonly { id: string }[]): Set<number> => new Set(rows.map(({ id }) => numberOf(id)));
 
 export const search = (ledger: Ledger, criteria: Criteria): SearchResult => {
@@ -67,6 +74,7 @@ export const search = (ledger: Ledger, criteria: Criteria): SearchResult => {
 
     const result: SearchResult = { entries: [], expenseCents: 0, transferCents: 0 };
     for (const page of pagesWithin(ledger, { from: criteria.from ?? ALL_TIME.from, to: criteria.to ?? ALL_TIME.to })) {
+        const mayBeInNote = text !== "" && allNotesOf(page).includes(text);
         for (const row of rowsOf(page)) {
             if (
                 row.amountCents >= leastCents &&
@@ -74,7 +82,7 @@ export const search = (ledger: Ledger, criteria: Criteria): SearchResult => {
                 (kind === undefined || row.kind === kind) &&
                 (payerId === undefined || row.payerId === payerId) &&
                 (categories.size === 0 || categories.has(row.categoryNumber)) &&
-                (text === "" || merchants.has(row.merchantNumber) || row.foldedNote.includes(text))
+                (text === "" || merchants.has(row.merchantNumber) || (mayBeInNote && row.foldedNote.includes(text)))
             ) {
                 result.entries.push(row.entry);
                 result[row.kind === "expense" ? "expenseCents" : "transferCents"] += row.amountCents;

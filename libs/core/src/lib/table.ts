@@ -7,7 +7,7 @@ export type Shard<Row> = ReadonlyMap<string, Row>;
 /** Records by id, immutable. It is cut into shards so that a save copies one small map. */
 export type Table<Row> = readonly Shard<Row>[];
 
-/** Mixes the id's first and last eight characters. Stored keys are named by it, so it can never change. */
+/** Mixes the id's first and last eight characters. Stored keys, on phones and the server, are named by it, so it can never change. */
 export const shardOf = (id: string): number => {
     let hash = 0x811c9dc5;
     for (let index = 0; index < 8; index++) {

@@ -9,9 +9,12 @@ const text = (min: number, max: number): z.ZodString =>
         .refine((value) => !value.includes("\0"), "must not contain a NUL character");
 
 export const idSchema = z.guid();
-export const daySchema = z.iso.date();
+export const daySchema = z.iso.date("must be a day such as 2027-03-05");
 /** Always UTC with milliseconds, so that comparing two as strings compares them in time. */
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+const timestampSchema = z.iso.datetime({
+    precision: 3,
+    error: "must be a time in UTC such as 2027-03-05T18:30:00.000Z",
+});
 export const personIdSchema = z.enum(["A", "B"]);
 
 const amountCents = z.int().min(1).max(LIMITS.amountCents);

@@ -2,7 +2,7 @@ import { useState } from "react";
 import type React from "react";
 import { StyleSheet, View } from "react-native";
 
-export const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 120;
 /** Room above the tallest value. */
 export const HEADROOM = 1.1;
 

@@ -1,7 +1,7 @@
 import { localDay, planCatchUp, planFlags, type Ledger } from "@couple-expenses/core";
 import type { Day, TypedRecord } from "@couple-expenses/types";
 import { dayBegan } from "../device/deviceSlice";
-import { selectLedger } from "../selectors";
+import { selectLedger, selectToday } from "../selectors";
 import type { Thunk } from "../state";
 import { inTurn } from "../storage/turns";
 import { commit } from "../storage/writing";
@@ -9,8 +9,13 @@ import { syncNow } from "../sync/rounds";
 
 export const refreshToday =
     (): Thunk<Day> =>
-    (dispatch, _getState, { now }) =>
-        dispatch(dayBegan(localDay(now()))).payload;
+    (dispatch, getState, { now }) => {
+        const today = localDay(now());
+        if (today !== selectToday(getState())) {
+            dispatch(dayBegan(today));
+        }
+        return today;
+    };
 
 /** A change that the app makes by itself. Resolves to whether there was any. */
 const generate = (plan: (ledger: Ledger, today: Day) => TypedRecord[]): Thunk<Promise<boolean>> =>

@@ -1,6 +1,6 @@
 import type { Day, PersonId } from "@couple-expenses/types";
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
 export const PROFILE_KEY = "profile";
 
 export interface LinkedAccount {

@@ -30,7 +30,7 @@ export const common = {
         next: "Next month",
     },
     day: { today: "Today" },
-    period: { upTo: "Everything up to {{to}}", range: "{{from}} to {{to}}", only: "Late changes up to {{to}}" },
+    period: { upTo: "Everything up to {{to}}", range: "{{from}} to {{to}}", only: "What was left up to {{to}}" },
     balance: {
         owes: "{{debtor}} owes {{creditor}} {{amount}}",
         even: "You're even",

@@ -54,8 +54,8 @@ export const entries = {
         keep: "Keep {{ratio}}",
     },
     lateNotice: {
-        carries: "This is in the period settled up to {{day}}. {{favour}} will be carried into the present balance.",
-        nothing: "This is in the period settled up to {{day}}. Nothing will be carried.",
+        carries: "You have settled up to {{day}}, so {{favour}} will be carried over.",
+        nothing: "You have settled up to {{day}}. Nothing will be carried over.",
     },
     detail: {
         expenseTitle: "Expense",
