@@ -18,8 +18,12 @@ overrides:
     "@fastify/static>content-disposition": ^2.0.1
     light-my-request: ~6.6.0
     sax: ^1.8.1
+
 patchedDependencies:
-    # Unpatched, Android deletes the database if it once fails to open, and iOS reads back a value that it failed to write.
+    # Unpatched, Android deletes the database if it once fails to open, and iOS reads back a value that it failed to
+    # write. apps/mobile/package.json has iOS build it from source, since Expo's prebuilt copy lacks the patch.
     "@react-native-async-storage/async-storage@2.2.0": tools/patches/@react-native-async-storage__async-storage@2.2.0.patch
+    # Unpatched, any app on the phone can read the widget's picture, and so the balance, by guessing its name.
+    react-native-android-widget@0.22.1: tools/patches/react-native-android-widget@0.22.1.patch
     # Paper asks for the native animation driver everywhere, and unpatched the web build warns of that in the console.
     react-native-web@0.21.4: tools/patches/react-native-web@0.21.4.patch

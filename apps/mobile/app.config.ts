@@ -4,6 +4,26 @@ import { version } from "../../package.json";
 const APP_ID = process.env.COUPLE_EXPENSES_APP_ID ?? "org.coupleexpenses.app";
 const ACCENT = "#0b5a75";
 
+/** expo-notifications brings these in for counts on the app's icon, which the app never shows. */
+const BADGE_PERMISSIONS = [
+    "android.permission.READ_APP_BADGE",
+    "com.anddoes.launcher.permission.UPDATE_COUNT",
+    "com.htc.launcher.permission.READ_SETTINGS",
+    "com.htc.launcher.permission.UPDATE_SHORTCUT",
+    "com.huawei.android.launcher.permission.CHANGE_BADGE",
+    "com.huawei.android.launcher.permission.READ_SETTINGS",
+    "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+    "com.majeur.launcher.permission.UPDATE_BADGE",
+    "com.oppo.launcher.permission.READ_SETTINGS",
+    "com.oppo.launcher.permission.WRITE_SETTINGS",
+    "com.sec.android.provider.badge.permission.READ",
+    "com.sec.android.provider.badge.permission.WRITE",
+    "com.sonyericsson.home.permission.BROADCAST_BADGE",
+    "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+    "me.everything.badger.permission.BADGE_COUNT_READ",
+    "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 const config: ExpoConfig = {
     name: "Couple Expenses",
     slug: "couple-expenses",
@@ -26,6 +46,7 @@ const config: ExpoConfig = {
             "android.permission.VIBRATE",
             "android.permission.WRITE_EXTERNAL_STORAGE",
             "com.google.android.c2dm.permission.RECEIVE",
+            ...BADGE_PERMISSIONS,
         ],
     },
     ios: {

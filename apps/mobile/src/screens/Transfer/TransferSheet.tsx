@@ -6,6 +6,7 @@ import {
     lookalikesOf,
     partnerOf,
     planTransfer,
+    settlementPaidBy,
     transferFrom,
 } from "@couple-expenses/core";
 import { saveTransfer } from "@couple-expenses/redux";
@@ -51,7 +52,9 @@ export const TransferSheet: React.FC<ScreenProps<"TransferSheet">> = ({ route })
         note: stored?.note ?? "",
     });
     const typed = useWatch({ control });
-    const preview = schema.safeParse({ ...typed, note: "" }).data;
+    // Its settlement may sync in while the sheet is open; Save then says why it cannot be changed.
+    const isLocked = stored !== undefined && settlementPaidBy(ledger, stored) !== null;
+    const preview = isLocked ? undefined : schema.safeParse({ ...typed, note: "" }).data;
 
     const save = async (values: z.output<typeof schema>): Promise<boolean> => {
         const draft = { ...values, id };

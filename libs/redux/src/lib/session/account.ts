@@ -14,7 +14,7 @@ const DELETION_RETRY_DELAYS_MS = [500, 1500];
 /** Keeps the data and the queue. It works offline too: the server is told if it can be reached. */
 export const leaveAccount = (): Thunk => async (dispatch, getState, context) => {
     const account = selectAccount(getState());
-    const token = account && (await readToken(context.secrets, account));
+    const token = account && (await readToken(context.secrets, account).catch(() => null));
     await dispatch(inTurn(endSession(withAccount({ session: "ended" }))));
     if (account && token) {
         context
