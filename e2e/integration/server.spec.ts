@@ -3,7 +3,16 @@ import { cpSync, readdirSync, readFileSync, rmSync, statSync } from "node:fs";
 import { get } from "node:https";
 import { join } from "node:path";
 import { createHttpBackend } from "@couple-expenses/api";
-import { anExpense } from "@couple-expenses/testing";
+import {
+    createAppStore,
+    enterAccount,
+    restoreLedger,
+    saveExpense,
+    sendEverythingAgain,
+    syncNow,
+    uploadLocalData,
+} from "@couple-expenses/redux";
+import { aDraft, anExpense, couple, memoryDevice } from "@couple-expenses/testing";
 import Sqlite from "better-sqlite3";
 import { afterEach, beforeEach, expect, it, onTestFinished } from "vitest";
 import { findProgram, isMissing, PASSWORD, scratchFolder, SERVER_SCRIPT, startServer } from "../support";
@@ -164,6 +173,25 @@ it("can close sign-up, and comes back from a copy of its folder", async () => {
     const closed = createHttpBackend((await another({ DATA_DIR: join(DATA_DIR, "copy"), ALLOW_SIGNUP: "False" })).url);
     await expect(closed.signUp({ ...credentials, email: "new@example.org" })).rejects.toMatchObject({ status: 403 });
     expect((await closed.pull((await closed.signIn(credentials)).token, null)).records).toEqual([expense]);
+});
+
+it("restored from a backup, is refilled by a phone that sends everything again", async () => {
+    const { dispatch } = createAppStore(memoryDevice(backend, new Date()));
+    await dispatch(restoreLedger(couple(), "A"));
+    const candidate = await dispatch(enterAccount("signUp", server.url, credentials));
+    await dispatch(uploadLocalData(candidate));
+    await dispatch(syncNow());
+    inDatabase(`vacuum into '${join(DATA_DIR, "backup")}'`);
+    await dispatch(saveExpense(aDraft()));
+    await dispatch(syncNow());
+
+    await server.stop();
+    cpSync(join(DATA_DIR, "backup"), join(DATA_DIR, "couple-expenses.sqlite"));
+    server = await startServer({ DATA_DIR, PORT: new URL(server.url).port });
+    expect((await backend.pull(candidate.token, null)).records).toHaveLength(7);
+    await dispatch(sendEverythingAgain());
+    await dispatch(syncNow());
+    expect((await backend.pull(candidate.token, null)).records).toHaveLength(8);
 });
 
 it("refuses a database from a newer version, untouched", async () => {

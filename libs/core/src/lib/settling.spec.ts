@@ -187,3 +187,15 @@ describe.each(Array.from({ length: 60 }, (_, seed) => seed))("a random history, 
         expect(standing(oneByOne(random.shuffled(allRecords(book.ledger))))).toEqual(standing(book.ledger));
     });
 });
+
+it("gives the figures of the manual's worked example", () => {
+    const book = new Book();
+    book.spend({ amountCents: 100_000, ownShareA: 60, date: "2027-03-01" });
+    const groceries = book.spend({ amountCents: 8001, payerId: "B", date: "2027-03-05" });
+    expect(book.settle("2027-03-10")[0].record.amountCents).toBe(35_999);
+    book.spend({ amountCents: 3000, payerId: "B", date: "2027-03-10" });
+    book.spend({ amountCents: 5000, date: "2027-03-12" });
+    book.spend({ ...groceries, amountCents: 7001 });
+    expect(standing(book.ledger)).toMatchObject({ balanceCents: 1500, openCents: 2500, carriedCents: -1000 });
+    expect([book.settle("2027-03-10")[0].record, book.cents]).toMatchObject([{ fromId: "A", amountCents: 1000 }, 2500]);
+});

@@ -1,5 +1,4 @@
 import {
-    addDays,
     addMonths,
     allRecords,
     dayInMonth,
@@ -67,7 +66,7 @@ export const seededLedger = (entries: number, seed: number, today: Day): Ledger 
                 id: random.id(),
                 fromId: "B",
                 amountCents: 5000,
-                date: addDays(last, -9),
+                date: dayInMonth(month, 1),
                 note: "",
             } as const;
             ledger = withRecords(ledger, planTransfer(ledger, part, now));
