@@ -16,7 +16,10 @@ import { registerBackgroundWork } from "./background";
 import { store } from "./store";
 
 const mockBackend = createFakeBackend();
-jest.mock("@couple-expenses/api", () => ({ createHttpBackend: () => mockBackend }));
+jest.mock("@couple-expenses/api", () => ({
+    ...jest.requireActual("@couple-expenses/api"),
+    createHttpBackend: () => mockBackend,
+}));
 
 it("syncs with no screen while signed in, and notifies of the partner's expense", async () => {
     registerBackgroundWork();
