@@ -7,6 +7,12 @@ import { balanceSentence, favourPhrase } from "../wording";
 import { Notice } from "./Notice";
 import { Text } from "./Text";
 
+export const BalanceAfterwards: React.FC<{ cents: number }> = ({ cents }) => (
+    <Text kind="label" aria-live="polite">
+        {t("balance.afterwards", { sentence: balanceSentence(useNames(), cents) })}
+    </Text>
+);
+
 /** What the balance will become, and what a change to settled history will carry. */
 export const ConsequenceNote: React.FC<{ consequence: Consequence }> = ({
     consequence: { balanceCents, carriedCents },
@@ -26,9 +32,7 @@ export const ConsequenceNote: React.FC<{ consequence: Consequence }> = ({
                     })}
                 />
             )}
-            <Text kind="label" aria-live="polite">
-                {t("balance.afterwards", { sentence: balanceSentence(names, balanceCents) })}
-            </Text>
+            <BalanceAfterwards cents={balanceCents} />
         </>
     );
 };

@@ -130,7 +130,9 @@ export const ensureInstance = (
         let nextId = template?.categoryId;
         while (nextId !== undefined && mergeChain.every(({ id }) => id !== nextId)) {
             const category: Category | undefined = await find("categories", nextId);
-            mergeChain.push(...(category === undefined ? [] : [category]));
+            if (category !== undefined) {
+                mergeChain.push(category);
+            }
             nextId = category?.mergedInto ?? undefined;
         }
         const [instance] = await storeChanges(

@@ -100,11 +100,9 @@ export const doubtsIn = memoByRef((transfers: Table<Transfer>): Doubts => {
 /** The transfer with a fresh `saw`: the effect of each nearby one, except those in `unresolved`. */
 export const witness = (transfer: Transfer, others: readonly Transfer[], unresolved: ReadonlySet<string>): Transfer => {
     const own = place(transfer);
+    const isNear = (other: Placed): boolean => isDatedNear(own, other) || isCreatedNear(own, other);
     const nearby = others.filter(
-        (other) =>
-            other.id !== transfer.id &&
-            !unresolved.has(other.id) &&
-            (isDatedNear(own, place(other)) || isCreatedNear(own, place(other)))
+        (other) => other.id !== transfer.id && !unresolved.has(other.id) && isNear(place(other))
     );
     return { ...transfer, saw: Object.fromEntries(nearby.map((other) => [other.id, effectOf(other)])) };
 };

@@ -5,6 +5,7 @@ import { useState } from "react";
 import type React from "react";
 import { StyleSheet, View } from "react-native";
 import { Button } from "../../components/Button";
+import { BalanceAfterwards } from "../../components/ConsequenceNote";
 import { Icon } from "../../components/Icon";
 import { Card, Fill } from "../../components/Layout";
 import { Failure } from "../../components/Notice";
@@ -13,7 +14,7 @@ import { Touchable } from "../../components/Touchable";
 import { useAppDispatch, useNames, useToday } from "../../hooks/store";
 import { useAction } from "../../hooks/useAction";
 import { useColors } from "../../theme";
-import { balanceSentence, money } from "../../wording";
+import { money } from "../../wording";
 
 export const PaymentQuestion: React.FC<{ ledger: Ledger }> = ({ ledger }) => {
     const dispatch = useAppDispatch();
@@ -67,9 +68,7 @@ export const PaymentQuestion: React.FC<{ ledger: Ledger }> = ({ ledger }) => {
                     </Touchable>
                 );
             })}
-            <Text kind="label" aria-live="polite">
-                {t("balance.afterwards", { sentence: balanceSentence(names, balanceCents) })}
-            </Text>
+            <BalanceAfterwards cents={balanceCents} />
             <Failure message={failure} />
             <Button
                 label={t("question.confirm")}

@@ -4,7 +4,7 @@ import { t } from "@couple-expenses/translations";
 import { useMemo } from "react";
 import type React from "react";
 import { Button } from "../../components/Button";
-import { ConsequenceNote } from "../../components/ConsequenceNote";
+import { BalanceAfterwards } from "../../components/ConsequenceNote";
 import { useAsk } from "../../components/Dialog";
 import { EmptyState } from "../../components/EmptyState";
 import { EntryList } from "../../components/EntryList";
@@ -46,7 +46,7 @@ export const StatementScreen: React.FC<ScreenProps<"Statement">> = ({ navigation
         const body = (
             <>
                 <Text>{t("settlements.undoBody")}</Text>
-                <ConsequenceNote consequence={{ balanceCents, carriedCents: null }} />
+                <BalanceAfterwards cents={balanceCents} />
             </>
         );
         if (

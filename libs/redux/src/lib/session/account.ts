@@ -1,37 +1,30 @@
-import { allRecords } from "@couple-expenses/core";
 import { ApiFailure, type Backend, type Credentials } from "@couple-expenses/types";
 
-import { selectAccount, selectLedger } from "../selectors";
+import { selectAccount } from "../selectors";
 import type { Thunk } from "../state";
 import { withAccount } from "../storage/profile";
 import { inTurn } from "../storage/turns";
-import { commit } from "../storage/writing";
+import { commitRequeueAll } from "../storage/writing";
 import { syncNow } from "../sync/rounds";
-import { endSession, readToken } from "./token";
+import { endSession, readToken, revokeToken } from "./token";
 
 const DELETION_RETRY_DELAYS_MS = [500, 1500];
 
 /** Keeps the data and the queue. It works offline too: the server is told if it can be reached. */
-export const leaveAccount = (): Thunk => async (dispatch, getState, context) => {
-    const account = selectAccount(getState());
-    const token = account && (await readToken(context.secrets, account).catch(() => null));
-    await dispatch(inTurn(endSession(withAccount({ session: "ended" }))));
-    if (account && token) {
-        context
-            .connect(account.server)
-            .signOut(token)
-            .catch(() => {});
-    }
-};
+export const leaveAccount =
+    (): Thunk =>
+    async (dispatch, getState, { secrets }) => {
+        const account = selectAccount(getState());
+        const token = account && (await readToken(secrets, account).catch(() => null));
+        await dispatch(inTurn(endSession(withAccount({ session: "ended" }))));
+        if (account && token) {
+            void dispatch(revokeToken(account, token));
+        }
+    };
 
 /** Retries what the server refused, and refills a server that was restored from a backup. */
-export const sendEverythingAgain = (): Thunk => async (dispatch, getState) => {
-    await dispatch(
-        inTurn(() => {
-            const changes = allRecords(selectLedger(getState()));
-            return dispatch(commit({ operation: "requeue", changes, profile: withAccount({ cursor: null }) }));
-        })
-    );
+export const sendEverythingAgain = (): Thunk => async (dispatch) => {
+    await dispatch(inTurn(commitRequeueAll(withAccount({ cursor: null }))));
     void dispatch(syncNow());
 };
 

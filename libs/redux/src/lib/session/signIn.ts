@@ -1,16 +1,15 @@
-import { allRecords } from "@couple-expenses/core";
 import type { Credentials, PersonId, RecordPage } from "@couple-expenses/types";
 
-import { selectAccount, selectLedger } from "../selectors";
+import { selectAccount } from "../selectors";
 import type { Thunk } from "../state";
 import { withAccount, type LinkedAccount } from "../storage/profile";
 import { replaceLedger } from "../storage/replacing";
 import { inTurn } from "../storage/turns";
-import { commit, commitProfile } from "../storage/writing";
+import { commitProfile, commitRequeueAll } from "../storage/writing";
 import { fetchPages } from "../sync/pull";
 import { syncNow } from "../sync/rounds";
 import { connectionChanged } from "../sync/syncSlice";
-import { storeToken } from "./token";
+import { revokeToken, storeToken } from "./token";
 
 /** Signed in to an account that is new to this phone. Nothing is stored until the user chooses whose data to keep. */
 export interface Candidate {
@@ -21,7 +20,7 @@ export interface Candidate {
 
 /** Stores the token and runs `link`, which ties the ledger to the account, in one turn. */
 const activate =
-    ({ account, token }: Omit<Candidate, "isEmpty">, link: Thunk<Promise<unknown>>): Thunk =>
+    ({ account, token }: Omit<Candidate, "isEmpty">, link: Thunk): Thunk =>
     async (dispatch, _getState, { secrets }) => {
         await dispatch(
             inTurn(async () => {
@@ -60,16 +59,17 @@ export const enterAccount =
 /** Resolves to false, having done nothing, if the partner has filled the account meanwhile. */
 export const uploadLocalData =
     (candidate: Candidate): Thunk<Promise<boolean>> =>
-    async (dispatch, getState) => {
+    async (dispatch) => {
         const { account, token } = candidate;
         if (!(await dispatch(isAccountEmpty(account.server, token)))) {
             return false;
         }
-        const queueAll = (): Promise<unknown> => {
-            const changes = allRecords(selectLedger(getState()));
-            return dispatch(commit({ operation: "requeue", changes, profile: (stored) => ({ ...stored, account }) }));
-        };
-        await dispatch(activate(candidate, queueAll));
+        await dispatch(
+            activate(
+                candidate,
+                commitRequeueAll((stored) => ({ ...stored, account }))
+            )
+        );
         return true;
     };
 
@@ -83,9 +83,4 @@ export const downloadAccount =
 export const adoptDownload = (candidate: Candidate, { records, cursor }: RecordPage, meId: PersonId): Thunk =>
     activate(candidate, replaceLedger(records, { meId, account: { ...candidate.account, cursor } }));
 
-export const abandonCandidate =
-    ({ account, token }: Candidate): Thunk =>
-    (_dispatch, _getState, { connect }) =>
-        connect(account.server)
-            .signOut(token)
-            .catch(() => {});
+export const abandonCandidate = ({ account, token }: Candidate): Thunk => revokeToken(account, token);

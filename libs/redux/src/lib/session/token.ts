@@ -23,3 +23,11 @@ export const endSession =
         await dispatch(commitProfile(profile));
         await secrets.clear();
     };
+
+/** Tells the server, if it can be reached. */
+export const revokeToken =
+    ({ server }: Owner, token: string): Thunk =>
+    (_dispatch, _getState, { connect }) =>
+        connect(server)
+            .signOut(token)
+            .catch(() => {});

@@ -36,6 +36,9 @@ export class StorageFailure extends Error {
     }
 }
 
+export const asStorageFailure = (cause: unknown): StorageFailure =>
+    cause instanceof StorageFailure ? cause : new StorageFailure("failed", { cause });
+
 export const parseStored = (text: string): Record<string, unknown> => {
     try {
         return Object(JSON.parse(text));

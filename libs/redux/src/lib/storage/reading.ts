@@ -4,7 +4,7 @@ import { openingFailed, profileRead } from "../device/deviceSlice";
 import { ledgerOpened, shardsChanged, type ShardUpdate } from "../ledger/ledgerSlice";
 import { selectLedger, selectProfile } from "../selectors";
 import type { Thunk } from "../state";
-import { parseProfile, PROFILE_KEY, StorageFailure } from "./profile";
+import { asStorageFailure, parseProfile, PROFILE_KEY } from "./profile";
 import { keyPrefixOf, parseShard, shardNamesAmong, typeOfShard, type Mark } from "./shards";
 
 const readShards = async (storage: KeyValueStore, ledgerId: string, keys: readonly string[]): Promise<ShardUpdate> => {
@@ -46,7 +46,7 @@ export const readStorage =
             }
             dispatch(profileRead(profile));
         } catch (error) {
-            const reason = error instanceof StorageFailure ? error.reason : "failed";
+            const { reason } = asStorageFailure(error);
             // A passing failure must not take down a screen that is open, with whatever is typed in it.
             if (reason !== "failed" || getState().device.storage !== "open") {
                 dispatch(openingFailed(reason));

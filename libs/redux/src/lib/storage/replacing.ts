@@ -3,7 +3,7 @@ import { profileRead } from "../device/deviceSlice";
 import { ledgerOpened } from "../ledger/ledgerSlice";
 import { selectProfile } from "../selectors";
 import type { Thunk } from "../state";
-import { FRESH_PROFILE, parseProfile, PROFILE_KEY, StorageFailure, type Profile } from "./profile";
+import { asStorageFailure, FRESH_PROFILE, parseProfile, PROFILE_KEY, StorageFailure, type Profile } from "./profile";
 import { emptyShard, keyPrefixOf, serializeShard, shardNamesAmong, type Mark } from "./shards";
 import { groupByShard } from "./writing";
 
@@ -44,7 +44,7 @@ export const replaceLedger =
             });
         } catch (cause) {
             await discard(profile.ledgerId).catch(() => {});
-            throw cause instanceof StorageFailure ? cause : new StorageFailure("failed", { cause });
+            throw asStorageFailure(cause);
         }
         dispatch(ledgerOpened({ changes: records, outbox, damaged: [] }));
         dispatch(profileRead(profile));

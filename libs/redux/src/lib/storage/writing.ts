@@ -1,11 +1,11 @@
-import { findRecord, getOrAdd, typed } from "@couple-expenses/core";
+import { allRecords, findRecord, getOrAdd, typed } from "@couple-expenses/core";
 import type { LedgerRecord, RecordType, TypedRecord } from "@couple-expenses/types";
 import { profileRead } from "../device/deviceSlice";
 import { shardsChanged } from "../ledger/ledgerSlice";
 import { selectLedger, selectProfile } from "../selectors";
 import type { Thunk } from "../state";
 import { applyOperation, type Operation } from "./operations";
-import { parseProfile, PROFILE_KEY, StorageFailure, type Profile } from "./profile";
+import { asStorageFailure, parseProfile, PROFILE_KEY, StorageFailure, type Profile } from "./profile";
 import { readStorage } from "./reading";
 import { keyPrefixOf, parseShard, serializeShard, shardNameOf, type Mark } from "./shards";
 
@@ -60,7 +60,9 @@ export const commit =
                     const stored = shard.records.get(change.record.id);
                     if (applyOperation(shard, write.operation, change, timestamp)) {
                         before.set(change.record.id, stored);
-                        added.push(...(stored === undefined ? [change] : []));
+                        if (stored === undefined) {
+                            added.push(change);
+                        }
                     }
                 }
                 if (before.size > 0) {
@@ -88,7 +90,7 @@ export const commit =
         } catch (cause) {
             // Some of the keys may have been written all the same.
             await dispatch(readStorage(keys));
-            throw cause instanceof StorageFailure ? cause : new StorageFailure("failed", { cause });
+            throw asStorageFailure(cause);
         }
         if (groups.length > 0) {
             dispatch(shardsChanged({ changes, outbox, damaged: [] }));
@@ -104,4 +106,11 @@ export const commitProfile =
     (profile: (stored: Profile) => Profile): Thunk =>
     async (dispatch) => {
         await dispatch(commit({ operation: "edit", changes: [], profile }));
+    };
+
+/** Marks every record as pending. It too must run in its turn. */
+export const commitRequeueAll =
+    (profile: (stored: Profile) => Profile): Thunk =>
+    async (dispatch, getState) => {
+        await dispatch(commit({ operation: "requeue", changes: allRecords(selectLedger(getState())), profile }));
     };
